@@ -1,0 +1,38 @@
+/** A day in Brasília, as YYYY-MM-DD. Such days compare as text. */
+export type Day = string;
+
+// Brasília has kept UTC-3 all year since 2019. A fixed offset needs no Intl time zones.
+const BRASILIA_OFFSET_MS = -3 * 3_600_000;
+export const DAY_MS = 24 * 3_600_000;
+
+const wallClock = (instant: Date | string) =>
+  new Date(new Date(instant).getTime() + BRASILIA_OFFSET_MS).toISOString();
+
+export function dayInBrasilia(instant: Date | string): Day {
+  return wallClock(instant).slice(0, 10);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** "06/01/2027" */
+export function formatDay(day: Day): string {
+  return day.split("-").reverse().join("/");
+}
+
+/** "14:05", in Brasília. */
+export function formatTime(instant: Date | string): string {
+  return wallClock(instant).slice(11, 16);
+}
+
+/** Reads "6/1/27", "06-01-2027" or "06012027", always with the day first. */
+export function readDay(typed: string): Day | null {
+  const text = typed.replace(/\s/g, "");
+  const match =
+    /^(\d\d?)[/.-](\d\d?)[/.-]((?:20)?\d\d)$/.exec(text) ?? /^(\d\d)(\d\d)(20\d\d)$/.exec(text);
+  if (!match) return null;
+  const [, date = "", month = "", year = ""] = match;
+  const day = `${year.padStart(4, "20")}-${month.padStart(2, "0")}-${date.padStart(2, "0")}`;
+  return !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day ? day : null;
+}
