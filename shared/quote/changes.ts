@@ -3,6 +3,7 @@ import {
   type ClientResponse,
   type Quote,
   type QuoteContent,
+  type QuoteFacts,
 } from "../model/quote";
 import { issuerSchema, type Issuer } from "../model/user";
 import { awaitsAnswer, isEditable, quoteFrom } from "./status";
@@ -49,7 +50,7 @@ export function newDraft(source: QuoteContent & { pixEnabled: boolean }, sources
   });
 }
 
-function changed(quote: Quote, facts: Partial<Quote>, sources: Sources): Quote {
+function changed(quote: Quote, facts: Partial<QuoteFacts>, sources: Sources): Quote {
   return quoteFrom({ ...quote, ...facts, updatedAt: sources.now().toISOString() });
 }
 
