@@ -1,0 +1,4 @@
+// A closed tab runs nothing.
+export function defineBackgroundSync(): void {}
+
+export async function scheduleBackgroundSync(): Promise<void> {}

@@ -1,0 +1,24 @@
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { toBoundedPng } from "./png";
+
+export type PickedLogo =
+  { status: "picked"; dataUri: string } | { status: "cancelled" | "denied" | "unreadable" };
+
+// Far below LIMITS.logoBytes: the logo travels in every PDF, often over prepaid data.
+const LOGO_BOUNDS = { side: 512, bytes: 120_000 };
+
+/** The system's picker needs no permission, though a managed or very old phone may refuse it. */
+export async function pickLogo(): Promise<PickedLogo> {
+  try {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+    if (!assets?.[0]) return { status: "cancelled" };
+    return { status: "picked", dataUri: await toBoundedPng(assets[0].uri, LOGO_BOUNDS) };
+  } catch (error) {
+    return { status: isRefusedPermission(error) ? "denied" : "unreadable" };
+  }
+}
+
+function isRefusedPermission(error: unknown): boolean {
+  return error instanceof Error && "code" in error && String(error.code).includes("PERMISSION");
+}

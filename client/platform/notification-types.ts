@@ -1,0 +1,13 @@
+export type NotificationPermission = "granted" | "denied" | "undetermined";
+
+export interface QuoteNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The quote that a tap opens. */
+  quoteId: string;
+}
+
+export interface Reminder extends QuoteNotification {
+  at: Date;
+}

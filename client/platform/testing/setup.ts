@@ -1,0 +1,5 @@
+// The libraries' own stand-ins for native code that jest-expo does not cover.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));

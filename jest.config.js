@@ -1,0 +1,21 @@
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [allButReactNative, ...otherIgnored] = preset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/client"],
+    testMatch: ["**/*.device.test.ts?(x)"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/client/$1",
+      "^@shared/(.*)$": "<rootDir>/shared/$1",
+    },
+    // These packages ship only ES modules.
+    transformIgnorePatterns: [
+      allButReactNative.replace("(?!(", "(?!(uuid|@sentry|@notifee|"),
+      ...otherIgnored,
+    ],
+    setupFiles: ["<rootDir>/client/platform/testing/setup.ts"],
+  };
+};
+
+module.exports = { projects: [project("android"), project("ios")], testTimeout: 60_000 };
