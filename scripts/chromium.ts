@@ -5,7 +5,7 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-s
 
 /** CHROMIUM_PATH, or the first Chromium on PATH. With neither, Playwright uses its own. */
 export function chromiumPath(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   const candidates = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
   return process.env.CHROMIUM_PATH || candidates.find((path) => existsSync(path));
 }

@@ -48,8 +48,8 @@ export interface QuoteView {
   terms: Field[];
   notes: string;
   pix: { payload: string; key: string } | null;
-  /** "06/01/2027 às 14:05" */
-  approvedAt: string | null;
+  /** When the client signed, in Brasília. */
+  approval: { day: string; time: string } | null;
   /** Null while unpaid; the day may be unknown. */
   paid: { on: string | null } | null;
 }
@@ -97,7 +97,10 @@ function pixOf(quote: Quote, user: User): QuoteView["pix"] {
 
 const dayText = (instant: string) => formatDay(dayInBrasilia(instant));
 
-export const momentText = (instant: string) => `${dayText(instant)} às ${formatTime(instant)}`;
+function approvalOf({ status, respondedAt }: Quote): QuoteView["approval"] {
+  if (status !== "approved" || !respondedAt) return null;
+  return { day: dayText(respondedAt), time: formatTime(respondedAt) };
+}
 
 export function quoteView(quote: Quote, user: User, now: Date): QuoteView {
   const { name, address, phone, email } = quote.clientSnapshot;
@@ -118,8 +121,7 @@ export function quoteView(quote: Quote, user: User, now: Date): QuoteView {
     ].filter(({ text }) => text),
     notes: quote.notes,
     pix: pixOf(quote, user),
-    approvedAt:
-      quote.status === "approved" && quote.respondedAt ? momentText(quote.respondedAt) : null,
+    approval: approvalOf(quote),
     paid: quote.paid ? { on: quote.paidAt && dayText(quote.paidAt) } : null,
   };
 }

@@ -1,0 +1,3 @@
+import { reportViewOnceVisible } from "./report";
+
+reportViewOnceVisible();

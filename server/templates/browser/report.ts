@@ -1,0 +1,26 @@
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** Posts to this page's own routes. Resolves to the HTTP status, or to null with no answer. */
+export async function report(action: string, body: object): Promise<number | null> {
+  const request = new AbortController();
+  const timer = setTimeout(() => request.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const { status } = await fetch(`${document.body.dataset.endpoint}/${action}`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify(body),
+      signal: request.signal,
+    });
+    return status;
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** A link preview, or a tab opened in the background, is not yet a view. */
+export function reportViewOnceVisible(): void {
+  if (document.visibilityState === "visible") void report("view", {});
+  else document.addEventListener("visibilitychange", reportViewOnceVisible, { once: true });
+}

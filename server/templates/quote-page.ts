@@ -1,0 +1,122 @@
+import { whatsappLink } from "../../shared/brazil/phone";
+import { html, type Content, type Html } from "../../shared/document/html";
+import { qrCode } from "../../shared/document/qr-code";
+import { quoteView, type QuoteView } from "../../shared/document/quote-view";
+import type { Quote } from "../../shared/model/quote";
+import type { User } from "../../shared/model/user";
+import { shortReference } from "../../shared/quote/reference";
+import { awaitsAnswer } from "../../shared/quote/status";
+import { isExpired } from "../../shared/quote/validity";
+import bundles from "./browser/bundles.json";
+import { ICONS } from "./icons";
+import { renderPage, type PageContext } from "./page";
+import { answerControls } from "./quote-answer";
+import { brandHeader, conditions, pricing, summary } from "./quote-content";
+import { QUOTE_STYLES } from "./quote-styles";
+import { WORDS, type Words } from "./words";
+
+export interface QuotePageInput extends PageContext {
+  quote: Quote;
+  user: User;
+  logoUrl: string | null;
+  signatureUrl: string | null;
+  now: Date;
+}
+
+const banner = (
+  tone: "good" | "bad" | "late",
+  icon: Html,
+  title: string,
+  detail: string,
+  extra?: Content,
+) =>
+  html`<section class="card banner ${tone}">
+    <h2>${icon}${title}</h2>
+    <p>${detail}</p>
+    ${extra}
+  </section>`;
+
+/** Where the quote stands, unless it is simply waiting for an answer. */
+function banners(
+  { quote, signatureUrl, now }: QuotePageInput,
+  view: QuoteView,
+  words: Words,
+): Content {
+  const { approval, paid, brand, validUntil } = view;
+  const signature = signatureUrl && html`<img src="${signatureUrl}" alt="${words.signature}" />`;
+  const reason = quote.rejectReason && html`<p class="prose">“${quote.rejectReason}”</p>`;
+  return [
+    paid && banner("good", ICONS.done, words.paid, words.paidDetail),
+    approval &&
+      banner(
+        "good",
+        ICONS.done,
+        words.approved,
+        words.approvedDetail(approval.day, approval.time),
+        signature,
+      ),
+    quote.status === "rejected" &&
+      banner("bad", ICONS.refused, words.rejected, words.rejectedDetail(brand.name), reason),
+    !paid &&
+      isExpired(quote, now) &&
+      banner("late", ICONS.clock, words.expired, words.expiredDetail(validUntil)),
+  ];
+}
+
+/** The copy button comes first, since nobody can scan their own screen. */
+const pixCard = ({ pix, total }: QuoteView, words: Words) =>
+  pix &&
+  html`<section class="card pix">
+    <h2 class="pair"><span>${words.payWithPix}</span><span class="amount">${total}</span></h2>
+    <p class="muted">${words.pixHint}</p>
+    <button
+      class="button"
+      type="button"
+      id="copy"
+      data-copied="${words.copied}"
+      data-by-hand="${words.copyByHand}"
+    >
+      ${ICONS.copy}<span aria-live="polite">${words.copyPix}</span>
+    </button>
+    <code id="pix-code" translate="no">${pix.payload}</code>
+    <div class="scan">
+      ${qrCode(pix.payload)}
+      <div>
+        <p class="muted">${words.pixScan}</p>
+        <p class="label">${words.pixKey}</p>
+        <p>${pix.key}</p>
+      </div>
+    </div>
+  </section>`;
+
+export function renderQuotePage(input: QuotePageInput): string {
+  const { quote, user, logoUrl, now, language, nonce } = input;
+  const view = quoteView(quote, user, now);
+  const words = WORDS[language];
+  const expired = isExpired(quote, now);
+  const pix = !(expired || quote.paid || quote.status === "rejected") && pixCard(view, words);
+  const { whatsapp } = quote.issuer ?? user;
+  const chat = whatsapp && whatsappLink(whatsapp, `Olá! Sobre o orçamento ${view.label}:`);
+  const details = [
+    summary(view, quote.number === null ? null : shortReference(quote)),
+    pricing(view),
+    conditions(view),
+  ];
+  return renderPage({
+    language,
+    nonce,
+    title: `Orçamento ${view.label} · ${view.brand.name}`,
+    description: `Para ${view.client.name}. Válido até ${view.validUntil}.`,
+    colorHex: view.brand.colorHex,
+    styles: QUOTE_STYLES,
+    script: { source: bundles.quote, endpoint: `/public/quotes/${quote.publicToken}` },
+    // Once the quote is approved, paying is the next step, so Pix moves up.
+    body: html`${brandHeader(view.brand, logoUrl)}
+      <main class="column">
+        ${banners(input, view, words)} ${view.approval ? [pix, details] : [details, pix]}
+        ${chat && html`<a class="button quiet" href="${chat}" rel="noreferrer">${ICONS.chat}${words.whatsapp}</a>`}
+        <p class="imprint muted">${view.brand.details.map((text) => html`<span>${text}</span>`)}</p>
+        ${awaitsAnswer(quote) && !expired && answerControls(view, words)}
+      </main>`,
+  });
+}
