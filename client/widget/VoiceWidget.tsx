@@ -7,7 +7,7 @@ import { VOICE_LINK } from "@/platform/voice-link";
 
 const LABEL = { pt: "Falar orçamento", en: "Voice quote" };
 // Narrower than this, the label would be cut and the mic stands alone.
-const LABEL_FITS_DP = 140;
+const LABEL_FITS_DP = 150;
 
 const MIC = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 44 44">
   <circle cx="22" cy="22" r="22" fill="#FFFFFF"/>
