@@ -1,0 +1,70 @@
+import type { Range } from "../tokens/token";
+import type { DiscountRule } from "../types";
+import type { Unit } from "../vocabulary/measures";
+import type { HEADINGS } from "../vocabulary/phrases";
+import type { Topic } from "../vocabulary/terms";
+
+/** Whether a price is for one unit or for the whole line. */
+export type Basis = "each" | "total";
+export type Heading = keyof typeof HEADINGS;
+export type Intent = "add" | "correct" | "remove";
+
+/** A figure about the whole quote. */
+export type Deal =
+  | { type: "discount"; rule: DiscountRule }
+  | { type: "sum"; cents: number }
+  | { type: "validity"; days: number };
+
+export interface Quantity {
+  type: "quantity";
+  value: number;
+  unit?: Unit;
+  /** The unit's word, where the description may need it: "8 pontos de tomada". */
+  noun?: string;
+}
+
+export interface Price {
+  type: "price";
+  cents: number;
+  basis?: Basis;
+  /** Said with "reais" or the like, so it cannot be a quantity. */
+  marked: boolean;
+}
+
+/** "Cada", "o metro", "as duas". */
+export interface PriceBasis {
+  type: "basis";
+  basis: Basis;
+  unit?: Unit;
+  count?: number;
+}
+
+export type Meaning =
+  | Quantity
+  | Price
+  | PriceBasis
+  | { type: "skip" }
+  | { type: "word"; listed: boolean }
+  | { type: "size"; text: string }
+  | { type: "free" }
+  | { type: "priceToCome" }
+  | { type: "heading"; heading: Heading }
+  | { type: "cue"; intent: Intent; certain: boolean }
+  | { type: "deal"; deal: Deal }
+  | { type: "term"; topic: Topic }
+  /** A number or word that can only be part of prose. */
+  | { type: "prose"; money: boolean };
+
+/** One thing that a few tokens may mean. Pieces overlap, and the search picks a row of them. */
+export interface Piece extends Range {
+  meaning: Meaning;
+  /** How well the words alone support this meaning, in rough log-odds. */
+  score: number;
+}
+
+export const pieceOf = (from: number, to: number, score: number, meaning: Meaning): Piece => ({
+  from,
+  to,
+  score,
+  meaning,
+});

@@ -1,0 +1,55 @@
+import { isGlue, PAUSE, type Token, tokenAt } from "../tokens/token";
+
+/** What lies between a token and the last meaningful one before it. */
+export interface Seam {
+  /** The last token before it that is not glue. */
+  previous: Token;
+  pause: number;
+  /** "E", "aí", "mais". */
+  link: boolean;
+  /** "Fica", "vai", "quer". */
+  lead: boolean;
+  article: boolean;
+  /** The preposition that the token hangs from, or "". */
+  preposition: string;
+  /** The client's name, phone or address came in between. */
+  contact: boolean;
+}
+
+const after = (previous: Token): Seam => ({
+  previous,
+  pause: PAUSE.none,
+  link: false,
+  lead: false,
+  article: false,
+  preposition: "",
+  contact: false,
+});
+
+export function findSeams(tokens: readonly Token[], taken: readonly boolean[]): Seam[] {
+  let seam = after(tokenAt(tokens, -1));
+  return tokens.map((token, at) => {
+    if (token.pause > PAUSE.none)
+      seam = { ...seam, pause: Math.max(seam.pause, token.pause), preposition: "" };
+    const before = seam;
+    if (taken[at]) seam = { ...seam, contact: true, preposition: "", article: false };
+    else if (!isGlue(token)) seam = after(token);
+    else if (token.wordClass === "preposition") seam = { ...seam, preposition: token.key };
+    else if (token.wordClass === "article") seam = { ...seam, article: true };
+    else if (token.wordClass === "link") seam = { ...seam, link: true, preposition: "" };
+    else if (token.wordClass === "lead") seam = { ...seam, lead: true, preposition: "" };
+    return before;
+  });
+}
+
+/** Nothing at all parts the token from the one before. */
+export const isTight = (seam: Seam): boolean =>
+  seam.pause === PAUSE.none &&
+  !seam.link &&
+  !seam.lead &&
+  !seam.article &&
+  !seam.contact &&
+  !seam.preposition;
+
+export const isPurpose = (seam: Seam): boolean =>
+  seam.preposition === "pra" || seam.preposition === "para";

@@ -1,0 +1,140 @@
+import { isCurrency } from "../numbers/amounts";
+import type { Speech } from "../numbers/speech";
+import { unitOf } from "../numbers/units";
+import { keySet } from "../tokens/keys";
+import { phraseBook, phrasesAt } from "../tokens/patterns";
+import {
+  following,
+  isAction,
+  isContent,
+  isPlural,
+  PAUSE,
+  type Token,
+  tokenAt,
+} from "../tokens/token";
+import { ADDRESS_CUES, ADDRESS_PARTS, PHONE_CUES, STREETS } from "../vocabulary/names";
+import { HEADINGS } from "../vocabulary/phrases";
+import type { Found } from "./phone";
+import { isParticle, printName } from "./proper-names";
+
+const streets = keySet(STREETS);
+const parts = keySet(ADDRESS_PARTS);
+const districts = keySet(
+  "bairro jardim jd vila parque setor condomínio residencial edifício conjunto",
+);
+const cues = phraseBook([[ADDRESS_CUES, true]]);
+const keywords = keySet(
+  `cliente ${PHONE_CUES} ${Object.values(HEADINGS)
+    .map(([words]) => words)
+    .join(" ")
+    .replace(/\|/g, " ")}`,
+);
+const LONGEST_NAME = 5;
+
+/** Where the name of a street or a district ends. */
+function endOfName({ tokens, numerals }: Speech, from: number): number {
+  let to = from;
+  // "Rua Sete de Setembro", "rua 25 de Março", "rua 7".
+  const number = numerals[from]?.[0];
+  if (number) to = number.to;
+  const capitals = tokens
+    .slice(from, from + 3)
+    .some((token) => token.capitalised && token.key !== "r$");
+  for (let at = to; at < from + LONGEST_NAME + 2; at++) {
+    const token = at === from ? tokenAt(tokens, at) : following(tokens, at);
+    if (isParticle(token)) continue;
+    if (keywords.has(token.key) || (at > from && parts.has(token.key) && !token.capitalised)) break;
+    const isFirst = to === from;
+    const fits = capitals
+      ? token.capitalised && token.wordClass !== "symbol"
+      : isFirst
+        ? isContent(token)
+        : ["unknown", "vehicle", "term"].includes(token.wordClass);
+    if (!fits) break;
+    to = at + 1;
+  }
+  return to;
+}
+
+/** A house or flat number, unless it is the quantity or the price of what follows. */
+function houseNumberAt(
+  { tokens, numerals }: Speech,
+  at: number,
+): { text: string; to: number } | undefined {
+  const token = tokenAt(tokens, at);
+  const number = numerals[at]?.[0];
+  if (!number || token.pause > PAUSE.comma || !Number.isInteger(number.value)) return undefined;
+  const next = following(tokens, number.to);
+  if (number.value <= 20 && (isPlural(next) || unitOf(next))) return undefined;
+  if (isCurrency(next) && next.wordClass !== "symbol") return undefined;
+  if (next.glued && next.key.length === 1)
+    return { text: `${number.value}${next.text}`, to: number.to + 1 };
+  return { text: String(number.value), to: number.to };
+}
+
+/** One more part of an address: "número 80", "bloco B", "bairro Santa Cruz", ", Centro". */
+function partAt(speech: Speech, from: number): { text: string; to: number } | undefined {
+  const { tokens } = speech;
+  const at = from + (/^n[oa]$/.test(tokenAt(tokens, from).key) ? 1 : 0);
+  const word = tokenAt(tokens, at);
+  if (word.pause > PAUSE.comma) return undefined;
+  const isNamed =
+    districts.has(word.key) ||
+    (word.capitalised && word.wordClass === "unknown" && (word.pause > 0 || at > from));
+  if (isNamed) {
+    const to = Math.max(at + 1, endOfName(speech, at + 1));
+    if (to > at + 1 || word.capitalised) return { text: printName(tokens.slice(at, to)), to };
+  }
+  if (!parts.has(word.key)) return undefined;
+  const label = following(tokens, at + 1);
+  const number = houseNumberAt(speech, at + 1);
+  if (number)
+    return /^n(umero|º|°)?$/.test(word.key)
+      ? number
+      : { ...number, text: `${word.text} ${number.text}` };
+  if (/^[b-d]$/.test(label.key) || label.text === "A")
+    return { text: `${word.text} ${label.text.toUpperCase()}`, to: at + 2 };
+  return word.key === "centro" || word.key === "fundos"
+    ? { text: word.text, to: at + 1 }
+    : undefined;
+}
+
+function readAddress(speech: Speech, from: number, start: number): Found<string> | undefined {
+  const { tokens } = speech;
+  const nameFrom = start + (streets.has(tokenAt(tokens, start).key) ? 1 : 0);
+  let to = endOfName(speech, nameFrom);
+  if (to === nameFrom) return undefined;
+  const texts = [printName(tokens.slice(start, to))];
+  let part = houseNumberAt(speech, to) ?? partAt(speech, to);
+  for (; part && texts.length < 7; part = partAt(speech, to)) {
+    texts.push(part.text);
+    to = part.to;
+  }
+  return { value: texts.join(", "), from, to };
+}
+
+/** "Tv" and "r" are streets only before a name; "portão da rua" has none after it. */
+function namesStreet(street: Token, next: Token, before: Token): boolean {
+  if (!streets.has(street.key)) return false;
+  if (street.key.length <= 2 && street.key !== "av")
+    return next.capitalised && next.wordClass === "unknown" && before.key !== "de";
+  return next.capitalised
+    ? next.key !== "r$"
+    : !isAction(next) && (next.wordClass !== "number" || before.key !== "da");
+}
+
+export function findAddress(speech: Speech): Found<string> | undefined {
+  const { tokens } = speech;
+  for (let at = 0; at < tokens.length; at++) {
+    const cue = phrasesAt(speech, cues, at)[0];
+    let start = cue?.to ?? at;
+    if (cue && /^n[oa]$/.test(tokenAt(tokens, start).key)) start++;
+    const first = tokenAt(tokens, start);
+    const isStreet = namesStreet(first, following(tokens, start + 1), tokenAt(tokens, start - 1));
+    const announced = cue && (tokenAt(tokens, at).key === "endereco" || districts.has(first.key));
+    const address =
+      isStreet || announced || first.key === "bairro" ? readAddress(speech, at, start) : undefined;
+    if (address) return address;
+  }
+  return undefined;
+}

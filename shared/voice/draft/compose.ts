@@ -1,0 +1,70 @@
+import { LIMITS } from "../../model/limits";
+import { subtotalOf } from "../../quote/totals";
+import { type Clauses, groupClauses } from "../clauses/clauses";
+import type { Scene } from "../clauses/scene";
+import type { Step } from "../clauses/search";
+import type { PriceList } from "../knowledge/price-list";
+import { isAction, isThing, type Range } from "../tokens/token";
+import type { LineValues, OpenLine } from "../types";
+import type { Entry } from "./entry";
+import { keepLedger } from "./ledger";
+import { isWithinLimits, type PricedLine, priceLine } from "./lines";
+
+/** What one reading of the dictation makes of the lines. */
+export interface Composition {
+  clauses: Clauses;
+  /** The lines that were already open and are still there, and then the new ones. */
+  lines: PricedLine[];
+  removed: Entry[];
+  /** Words that looked like a line and are not one. */
+  unplaced: Range[];
+}
+
+export const subtotalOfLines = (lines: readonly LineValues[]): number =>
+  subtotalOf(lines.map(({ quantity, unitPrice }) => ({ quantity, unitPrice: unitPrice ?? 0 })));
+
+/**
+ * Words with no price are a line if something shows that they were meant as one. Otherwise they
+ * only set the scene, as "reforma da cozinha" does before the priced lines that make it up.
+ */
+function isMeant(
+  { entry, line }: PricedLine,
+  next: PricedLine | undefined,
+  nothingPriced: boolean,
+): boolean {
+  if (!line.description) return false;
+  if (line.unitPrice !== null || entry.priceToCome || entry.announced) return true;
+  const [head] = entry.words;
+  const namesWork =
+    head !== undefined && (isAction(head) || isThing(head) || head.wordClass === "labour");
+  if (entry.quantity !== undefined && (entry.quantity !== 1 || entry.unit)) return true;
+  return namesWork && (nothingPriced || next?.entry.priceToCome === true || next === undefined);
+}
+
+export function compose(
+  scene: Scene,
+  steps: readonly Step[],
+  priceList: PriceList,
+  openLines: readonly OpenLine[],
+): Composition {
+  const clauses = groupClauses(steps);
+  const { entries, unplaced } = keepLedger(scene, clauses.statements, openLines);
+  const candidates = entries
+    .filter((entry) => !entry.removed)
+    .map((entry) => priceLine(entry, priceList));
+  const nothingPriced = candidates.every(
+    ({ entry }) => entry.cents === undefined || entry.openIndex !== undefined,
+  );
+
+  const lines: PricedLine[] = [];
+  let subtotal = 0;
+  candidates.forEach((candidate, at) => {
+    const total = isWithinLimits(candidate.line) ? subtotalOfLines([candidate.line]) : Infinity;
+    const fits = lines.length < LIMITS.lines && subtotal + total < LIMITS.cents;
+    if (fits && isMeant(candidate, candidates[at + 1], nothingPriced)) {
+      lines.push(candidate);
+      subtotal += total;
+    } else if (candidate.entry.to > 0) unplaced.push(candidate.entry);
+  });
+  return { clauses, lines, removed: entries.filter((entry) => entry.removed), unplaced };
+}

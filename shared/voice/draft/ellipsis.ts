@@ -1,0 +1,40 @@
+import type { Scene } from "../clauses/scene";
+import { termsOf } from "../knowledge/terms";
+import { isAction } from "../tokens/token";
+import type { Entry } from "./entry";
+
+const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+
+function reword(entry: Entry, description: string, from: Entry): void {
+  entry.description = description;
+  entry.terms = termsOf(description);
+  entry.words = [...from.words.slice(0, 1), ...entry.words];
+  entry.kind = from.kind;
+}
+
+/** Gives a line the words that it leaves out because the line before had them. */
+export function completeFrom(scene: Scene, entry: Entry, before: Entry): void {
+  const [head] = entry.words;
+  const [verb] = before.words;
+  // "Um split de 12 mil por 550 e um de 18 mil por 700".
+  if (!head && entry.terms.sizes.length > 0) {
+    const stem = before.description.replace(/\s\d.*$/, "");
+    return reword(entry, `${stem} ${entry.description}`, before);
+  }
+  // "Instalar o cooktop 100, a coifa 180".
+  const seam = scene.seams[entry.from];
+  if (
+    !head ||
+    verb?.wordClass !== "verb" ||
+    !seam?.article ||
+    entry.announced ||
+    entry.words.some(isAction)
+  )
+    return;
+  const isWorkedOn = head.wordClass === "fixture" || head.wordClass === "place";
+  const isSold =
+    before.terms.nouns.includes(head.singular) ||
+    scene.tokens.slice(entry.from, entry.to).some((token) => token.wordClass === "lead");
+  if (isWorkedOn && !isSold)
+    reword(entry, `${before.description.split(" ")[0]} ${lowerFirst(entry.description)}`, before);
+}

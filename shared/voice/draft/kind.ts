@@ -1,0 +1,34 @@
+import type { ItemKind } from "../../model/item";
+import type { Statement } from "../clauses/clauses";
+import { isAction, type Token } from "../tokens/token";
+import { PACKAGING_UNITS } from "../vocabulary/measures";
+
+const isAmong = (units: readonly string[], unit: string | undefined) => units.includes(unit ?? "");
+
+/** A keyword decides; then the first word; then the unit. */
+export function kindOf(
+  words: readonly Token[],
+  unit: string | undefined,
+  heading: Statement["heading"],
+): ItemKind {
+  const [head] = words;
+  const byTime = isAmong(["h", "diária"], unit);
+  if (!head) return byTime ? "labour" : unit === "ponto" ? "service" : "material";
+  if (head.wordClass === "labour" || /^(diaria|hora)$/.test(head.singular)) return "labour";
+  if (heading?.direct) return heading.name === "material" ? "material" : "service";
+  if (isAction(head) || head.singular === "ponto" || unit === "ponto") return "service";
+  if (words.some((word) => word.wordClass === "labour") && byTime) return "labour";
+  if (isAmong(PACKAGING_UNITS, unit)) return "material";
+  if (words.some((word, at) => word.wordClass === "verb" && at === words.length - 1))
+    return "service";
+  if (heading?.name === "material") return "material";
+  if (byTime || unit === "m²" || unit === "mês" || head.wordClass === "place") return "service";
+  if (head.wordClass === "supply") return "material";
+  if (
+    heading ||
+    words.some(isAction) ||
+    /^(parede|teto|muro|piso|forro|telhado|laje|rampa)$/.test(head.singular)
+  )
+    return "service";
+  return "material";
+}

@@ -1,0 +1,35 @@
+import { LIMITS } from "../../model/limits";
+import type { Scene } from "../clauses/scene";
+import { spanOf } from "../tokens/token";
+import type { Heard, VoiceDraft } from "../types";
+import { type Passage, printProse, saysSomething, type Subject } from "./prose";
+
+type Texts = Pick<VoiceDraft, "paymentTerms" | "schedule" | "warranty" | "notes" | "leftovers">;
+
+/** Files each passage under its field. What would overflow a field is left over, not lost. */
+export function fileTexts(scene: Scene, passages: readonly Passage[]): Texts {
+  const fields: Partial<Record<Subject, Heard<string>>> = {};
+  const leftovers: Heard<string>[] = [];
+  for (const passage of [...passages].sort((a, b) => a.from - b.from)) {
+    const { subject } = passage;
+    if (subject === "leftover" && !saysSomething(scene, passage)) continue;
+    const heard = { value: printProse(scene, passage), span: spanOf(scene.tokens, passage) };
+    if (!heard.value) continue;
+    const held = fields[subject];
+    const value = held ? `${held.value}. ${heard.value}` : heard.value;
+    if (
+      subject === "leftover" ||
+      value.length > (subject === "notes" ? LIMITS.notes : LIMITS.terms)
+    )
+      leftovers.push(heard);
+    else
+      fields[subject] = { value, span: { start: (held ?? heard).span.start, end: heard.span.end } };
+  }
+  return {
+    paymentTerms: fields.payment ?? null,
+    schedule: fields.schedule ?? null,
+    warranty: fields.warranty ?? null,
+    notes: fields.notes ?? null,
+    leftovers,
+  };
+}

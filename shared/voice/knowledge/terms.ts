@@ -1,0 +1,80 @@
+import { distance } from "fastest-levenshtein";
+import { unitOf } from "../numbers/units";
+import { keyOf, spreadWords, wordsOf } from "../tokens/keys";
+import { isAction, isContent, type Token } from "../tokens/token";
+import { tokenize } from "../tokens/tokenize";
+import { SAME_WORK } from "../vocabulary/actions";
+import { MEASURING_UNITS, SIZE_UNITS } from "../vocabulary/measures";
+
+/** A description reduced to what tells one line from another. */
+export interface Terms {
+  /** The work named, with "trocar", "troca" and "substituição" made one. */
+  actions: string[];
+  nouns: string[];
+  sizes: string[];
+}
+
+const ACTION_ENDING = /(acao|icao|amento|imento|agem|atura|ura|eza|ada|[aei]r|[aeo])$/;
+const rootOf = (singular: string) => singular.replace(ACTION_ENDING, "");
+
+const sameWork = new Map(
+  SAME_WORK.flatMap((row) => {
+    const roots = wordsOf(row).map((word) => rootOf(keyOf(word)));
+    return roots.map((root) => [root, roots[0] ?? root] as const);
+  }),
+);
+const sizeUnits = spreadWords(SIZE_UNITS);
+
+/** A spelling that is the same for words that sound the same: Souza and Sousa, Thiago and Tiago. */
+export function soundOf(key: string): string {
+  return key
+    .replace(/[-']/g, "")
+    .replace(/ph/g, "f")
+    .replace(/[cs]h/g, "x")
+    .replace(/([^ln]|^)h/g, "$1")
+    .replace(/s?c(?=[eiy])|z/g, "s")
+    .replace(/qu|c?k|q/g, "c")
+    .replace(/g(?=[ei])/g, "j")
+    .replace(/y/g, "i")
+    .replace(/w/g, "v")
+    .replace(/m$/, "n")
+    .replace(/(.)\1/g, "$1");
+}
+
+/** Whether one word may be a mishearing of the other. Short words must be exact. */
+export function isNear(a: string, b: string): boolean {
+  const length = Math.min(a.length, b.length);
+  if (length < 6 || Math.abs(a.length - b.length) > 2) return a === b;
+  return distance(a, b) <= (length < 10 ? 1 : 2);
+}
+
+/** The form under which a word of a description is looked up; none for glue, numbers and units. */
+export function termOf(token: Token): string | undefined {
+  if (!isContent(token) || token.key.length < 2 || sizeUnits.has(token.singular)) return undefined;
+  const unit = unitOf(token);
+  if ((unit && MEASURING_UNITS.includes(unit)) || token.singular === "servico") return undefined;
+  if (!isAction(token)) return token.singular;
+  const root = rootOf(token.singular);
+  return sameWork.get(root) ?? root;
+}
+
+export function termsOf(description: string): Terms {
+  const terms: Terms = { actions: [], nouns: [], sizes: [] };
+  const tokens = tokenize(description);
+  tokens.forEach((token, at) => {
+    const term = termOf(token);
+    if (term) (isAction(token) ? terms.actions : terms.nouns).push(term);
+    if (!token.digits) return;
+    const digits = token.key.replace(/\.(?=\d{3})/g, "").replace(".", ",");
+    terms.sizes.push(tokens[at + 1]?.key === "mil" ? `${digits}000` : digits);
+  });
+  return terms;
+}
+
+export const countShared = (a: readonly string[], b: readonly string[]): number =>
+  a.filter((term) => b.includes(term)).length;
+
+/** "Cabo 1,5 mm" is never "cabo 2,5 mm". A size that only one side gives does not clash. */
+export function sizesClash(a: Terms, b: Terms): boolean {
+  return countShared(a.sizes, b.sizes) < Math.min(a.sizes.length, b.sizes.length);
+}

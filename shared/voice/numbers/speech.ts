@@ -1,0 +1,29 @@
+import { following, type Token } from "../tokens/token";
+import { tokenize } from "../tokens/tokenize";
+import { type Amount, readAmounts } from "./amounts";
+import type { Numeral } from "./cardinals";
+import { readNumerals } from "./numerals";
+
+/** A transcript as tokens, with every reading of the numbers that start at each of them. */
+export interface Speech {
+  transcript: string;
+  tokens: readonly Token[];
+  numerals: readonly (readonly Numeral[])[];
+  amounts: readonly (readonly Amount[])[];
+}
+
+export function readSpeech(transcript: string): Speech {
+  const tokens = tokenize(transcript);
+  const numerals = tokens.map((_, at) => readNumerals(tokens, at));
+  const amounts = tokens.map((_, at) => readAmounts(tokens, numerals, at));
+  return { transcript, tokens, numerals, amounts };
+}
+
+export function percentagesAt({ tokens, numerals }: Speech, from: number): Numeral[] {
+  return (numerals[from] ?? []).flatMap((numeral) => {
+    const { key } = following(tokens, numeral.to);
+    if (key === "%" || key === "porcento") return [{ ...numeral, to: numeral.to + 1 }];
+    const inWords = key === "por" && following(tokens, numeral.to + 1).key === "cento";
+    return inWords ? [{ ...numeral, to: numeral.to + 2 }] : [];
+  });
+}

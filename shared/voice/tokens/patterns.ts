@@ -1,0 +1,92 @@
+import type { Numeral } from "../numbers/cardinals";
+import { percentagesAt, type Speech } from "../numbers/speech";
+import { addTo, keyOf, wordsOf } from "./keys";
+import { PAUSE, type Range, tokenAt } from "./token";
+
+// A pattern is a row of slots: "a|b" takes either word, and a trailing "?" makes the slot optional.
+// "#" takes a number, "$" an amount of money and "%" a percentage. No match crosses a full stop.
+
+interface Slot {
+  words: ReadonlySet<string>;
+  number: "#" | "$" | "%" | undefined;
+  optional: boolean;
+}
+
+interface Pattern<T> {
+  slots: Slot[];
+  meaning: T;
+}
+
+export interface Match<T> extends Range {
+  meaning: T;
+  /** The last number that the pattern took. */
+  number: (Numeral & { marked?: boolean }) | undefined;
+}
+
+/** Patterns, filed under each word that they can start with. */
+export type PhraseBook<T> = ReadonlyMap<string, readonly Pattern<T>[]>;
+
+const ANY_NUMBER = "#";
+
+function readSlot(text: string): Slot {
+  const optional = text.endsWith("?");
+  const body = optional ? text.slice(0, -1) : text;
+  const number = body === "#" || body === "$" || body === "%" ? body : undefined;
+  return { words: new Set(number ? [ANY_NUMBER] : body.split("|").map(keyOf)), number, optional };
+}
+
+export function phraseBook<T>(entries: [patterns: readonly string[], meaning: T][]): PhraseBook<T> {
+  const book = new Map<string, Pattern<T>[]>();
+  for (const [patterns, meaning] of entries) {
+    for (const slots of patterns.map((pattern) => wordsOf(pattern).map(readSlot))) {
+      const openers = slots.slice(0, slots.findIndex((slot) => !slot.optional) + 1);
+      for (const word of new Set(openers.flatMap((slot) => [...slot.words]))) {
+        addTo(book, word, { slots, meaning });
+      }
+    }
+  }
+  return book;
+}
+
+function numbersFor(speech: Speech, slot: Slot, at: number): readonly Numeral[] {
+  if (slot.number === "%") return percentagesAt(speech, at);
+  return (slot.number === "$" ? speech.amounts[at] : speech.numerals[at]) ?? [];
+}
+
+type Ending = Pick<Match<unknown>, "to" | "number">;
+
+function matchSlots(
+  speech: Speech,
+  slots: Slot[],
+  index: number,
+  at: number,
+  from: number,
+): Ending | undefined {
+  const slot = slots[index];
+  if (!slot) return { to: at, number: undefined };
+  const token = tokenAt(speech.tokens, at);
+  if (at === from || token.pause < PAUSE.stop) {
+    if (slot.number) {
+      for (const number of numbersFor(speech, slot, at)) {
+        const rest = matchSlots(speech, slots, index + 1, number.to, from);
+        if (rest) return { to: rest.to, number: rest.number ?? number };
+      }
+    } else if (slot.words.has(token.key)) {
+      const rest = matchSlots(speech, slots, index + 1, at + 1, from);
+      if (rest) return rest;
+    }
+  }
+  return slot.optional ? matchSlots(speech, slots, index + 1, at, from) : undefined;
+}
+
+/** Every pattern of the book that matches at `from`, each with all the optional words it can take. */
+export function phrasesAt<T>(speech: Speech, book: PhraseBook<T>, from: number): Match<T>[] {
+  const startsNumber = (speech.amounts[from]?.length ?? 0) > 0;
+  const patterns = book.get(startsNumber ? ANY_NUMBER : tokenAt(speech.tokens, from).key);
+  const matches: Match<T>[] = [];
+  for (const { slots, meaning } of patterns ?? []) {
+    const ending = matchSlots(speech, slots, 0, from, from);
+    if (ending) matches.push({ from, to: ending.to, number: ending.number, meaning });
+  }
+  return matches;
+}

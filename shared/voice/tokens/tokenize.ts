@@ -1,0 +1,98 @@
+import { ABBREVIATIONS, DOTTED } from "../vocabulary/grammar-words";
+import { keyOf, keySet, singularOf } from "./keys";
+import { classOf, compoundsFrom } from "./lexicon";
+import { following, PAUSE, type Token } from "./token";
+
+const TOKEN = new RegExp(
+  [
+    /r?\$/,
+    /\d{1,2}w-?\d{2}(?!\d)/, // An oil grade.
+    /\d+(?:[.,]\d+)*/,
+    /(?<=\d)h(?=\d)|x(?=\d)|(?<=\d)m[23²³]?(?=x\d)/,
+    /m[./]o(?!\p{L})|[pcs]\/|n[º°]/u,
+    /\p{L}[\p{L}\p{M}\d²³]*(?:['’-]\p{L}[\p{L}\p{M}]*)*/u,
+    /[%/+=×"”°½¼¾&]|(?<=\d):(?=\d)/,
+  ]
+    .map((part) => part.source)
+    .join("|"),
+  "giu",
+);
+const LIST_NUMBER = /(?<=^|\n)[ \t]*\d{1,2}(?:\)|[.º°](?=\s)|\s?[-–](?=\s*\p{L}))/gu;
+const LETTER = /^\p{L}/u;
+const SYMBOL_KEYS: Record<string, string> = { "×": "x", "”": '"', "&": "e" };
+
+const abbreviations = new Map(Object.entries(ABBREVIATIONS).map(([short, full]) => [short, full]));
+const dotted = keySet(DOTTED);
+
+function pauseIn(gap: string, afterAbbreviation: boolean): number {
+  if (gap === " " || gap === "") return PAUSE.none;
+  if (gap.includes("\n")) return PAUSE.line;
+  if (afterAbbreviation && gap.trim() === ".") return PAUSE.none;
+  if (/[.!?;|•]/.test(gap) && !gap.includes("..")) return PAUSE.stop;
+  return /[-–—,:().…]/.test(gap) ? PAUSE.comma : PAUSE.none;
+}
+
+function readToken(said: string, start: number, gap: string, previous?: Token): Token {
+  const saidKey = SYMBOL_KEYS[said] ?? keyOf(said);
+  const glued = previous !== undefined && gap === "";
+  const written = glued && previous.digits ? undefined : abbreviations.get(saidKey);
+  const key = written ? keyOf(written).replace(/ /g, "-") : saidKey;
+  const singular = singularOf(key);
+  const digits = /^\d[\d.,]*$/.test(said);
+  const isWord = key !== "r$" && (LETTER.test(said) || /^\d|^[+=&]/.test(said));
+  const afterAbbreviation =
+    previous !== undefined &&
+    (dotted.has(previous.key) || previous.text.length > previous.end - previous.start);
+  return {
+    text: written ?? said,
+    key,
+    singular,
+    wordClass: digits ? "number" : isWord ? classOf(key, singular) : "symbol",
+    digits,
+    capitalised: said[0] !== said[0]?.toLowerCase(),
+    pause: previous ? pauseIn(gap, afterAbbreviation) : PAUSE.line,
+    glued,
+    start,
+    end: start + said.length,
+  };
+}
+
+/** Makes one token of a name of several words, such as "mão de obra". */
+function joinCompounds(tokens: Token[]): Token[] {
+  const joined: Token[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    const first = tokens[at] as Token;
+    const [key, ...words] =
+      compoundsFrom(first.singular)?.find((compound) =>
+        compound.every((word, i) => i < 2 || following(tokens, at + i - 1).singular === word),
+      ) ?? [];
+    if (!key) {
+      joined.push(first);
+      continue;
+    }
+    const parts = tokens.slice(at, at + words.length);
+    joined.push({
+      ...first,
+      text: parts.map((part) => part.text).join(" "),
+      key: parts.some((part) => part.key !== part.singular) ? `${key}s` : key,
+      singular: key,
+      wordClass: classOf(key, key),
+      end: parts[parts.length - 1]?.end ?? first.end,
+    });
+    at += words.length - 1;
+  }
+  return joined;
+}
+
+/** Words, numbers and signs. Punctuation becomes each token's `pause`; anything else is dropped. */
+export function tokenize(transcript: string): Token[] {
+  const text = transcript.replace(LIST_NUMBER, (marker) => " ".repeat(marker.length));
+  const tokens: Token[] = [];
+  let previous: Token | undefined;
+  for (const match of text.matchAll(TOKEN)) {
+    const gap = text.slice(previous?.end ?? 0, match.index);
+    previous = readToken(match[0], match.index, gap, previous);
+    tokens.push(previous);
+  }
+  return joinCompounds(tokens);
+}

@@ -1,0 +1,69 @@
+// Work that is charged for. Words with a regular ending (-ar, -ção, -mento, -agem) are recognised
+// without being listed; those listed also get their accents back when typed without them.
+
+export const WORK_VERBS = `
+  abrir achar adequar adesivar adubar afiar ajeitar ajustar alinhar amolar ampliar aparar aplicar
+  arrancar arrumar aspirar assentar aterrar balancear calafetar calibrar capinar carpir cavar
+  chapiscar chumbar cimentar cobrir codificar colar colocar concretar configurar confeccionar
+  consertar construir copiar corrigir cortar costurar dedetizar demarcar demolir derrubar descartar
+  desempenar desentupir desinstalar desmontar destravar embutir emassar emendar encapar encerar
+  ensacar envernizar erguer esticar fabricar faxinar fazer fechar fixar formatar forrar furar gramar
+  higienizar impermeabilizar instalar isolar lavar levantar levar ligar limpar lixar lubrificar
+  montar mudar nivelar organizar passar pendurar pintar plainar plantar podar polir pregar preparar
+  programar puxar quebrar raspar rebaixar rebobinar rebocar recarregar recolocar recuperar refazer
+  reforçar reformar regular regularizar rejuntar remendar remover reparar repintar restaurar
+  retificar retirar retocar revestir revisar roçar selar soldar subir substituir tampar tapar testar
+  texturizar tirar transportar tratar trocar varrer vedar verificar botar`;
+
+export const WORK_NOUNS = `
+  abertura acabamento adaptação adequação adubação afiação ajuste alinhamento alvenaria análise
+  aplicação arremate assentamento assistência atendimento aterramento aterro aula avaliação bainha
+  balanceamento baldrame banho backup busca caça caiação calafetação calçada calibragem cambagem
+  capina carga carreto chamado chapisco check-up checkup cobertura codificação colagem colocação
+  concretagem conexão confecção configuração conserto construção consultoria contrapiso conversão
+  cópia correção corte costura cristalização dedetização demolição desratização descupinização
+  descarte descarbonização desentupimento desentupidora desinstalação deslocamento desmonte
+  desmontagem detecção diagnóstico drenagem emassamento emboço emenda entrega envelopamento
+  escavação fabricação faxina fechamento fixação formatação frete fundação funilaria furação furo
+  geometria grafiato guincho hidratação hidrojateamento higienização impermeabilização infra
+  infraestrutura inspeção instalação jardinagem lanternagem laudo lavagem ligação limpeza lixamento
+  lubrificação manutenção martelinho medição montagem mudança nivelamento organização paisagismo
+  passadoria passagem pintura plantio poda polimento preparação preparo programação projeto
+  pulverização raspagem rasgo rebaixamento rebaixo reboco reboque recarga recolocação recuperação
+  reforço reforma regulagem regularização reinstalação rejuntamento remanejamento remendo remoção
+  reparo repintura requadro restauração restauro retífica retirada retoque revisão revitalização
+  roçada roçagem rodízio sangria sanitização scanner socorro solda substituição teste textura tosa
+  transporte tratamento troca vedação verificação visita vistoria vitrificação aluguel locação taxa
+  condução elétrica hidráulica encanamento lavação quebra`;
+
+/** Each row means the same on a price list. */
+export const SAME_WORK = [
+  "instalar colocar colocação botar pôr",
+  "trocar substituir substituição",
+  "consertar reparar arrumar ajeitar",
+  "retirar tirar remover remoção arrancar",
+  "abrir abertura",
+  "plantar plantio",
+  "carga recarga recarregar",
+  "limpar lavar higienizar",
+  "cortar aparar",
+  "capinar carpir",
+];
+
+export const LABOUR = `
+  mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador
+  carpinteiro marceneiro gesseiro jardineiro serralheiro soldador azulejista mecânico diarista
+  faxineira técnico montador peão empreitada hora-técnica trabalho`;
+
+/** Nouns and adjectives that end like an infinitive or like a name for work. */
+export const NOT_WORK = `
+  ar bar par lar mar solar celular andar pilar altar lugar tubular modular circular retangular
+  angular linear bipolar monopolar tripolar unipolar polar veicular capilar pomar radar colher
+  mulher talher lazer freezer inverter container contêiner spider blazer toner cooler timer dimmer
+  primer thinner tiner poliéster master super hiper spoiler driver laser boiler cluster zíper
+  qualquer estar jantar particular escolar familiar hospitalar popular similar preliminar exemplar
+  apartamento cimento pavimento rolamento equipamento estacionamento elemento filamento documento
+  momento alojamento comprimento vazamento orçamento pagamento fibrocimento barramento
+  garagem embreagem engrenagem ferragem voltagem amperagem metragem viagem folhagem embalagem imagem
+  mensagem tubulação fiação guarnição ignição recepção direção injeção proteção distribuição estação
+  observação opção seção função posição ração infiltração iluminação relação tração refrigeração`;

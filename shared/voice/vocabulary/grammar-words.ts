@@ -1,0 +1,112 @@
+// The small words between the things and the numbers.
+
+export const ARTICLES = "o a os as";
+
+export const PREPOSITIONS = `
+  de da do das dos em na no nas nos num numa pra pro pras pros para com sem por pelo pela pelos pelas
+  ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela`;
+
+/** Words that join one line to the next. */
+export const LINKS = "e mais aí daí também + depois ainda outro outra outros outras fora além";
+
+/** Sounds that carry nothing, dropped wherever they come. */
+export const NOISES = `
+  né então tipo ó ô oh ah eh ahn hum hmm uh uai sô bah tchê oxe oxente vixe eita égua mano véi viu
+  visse entendeu hein pô ixi putz kkk tá-ligado tipo-assim`;
+
+/** Words that no line needs, though a note may. */
+export const FILLERS = `
+  assim olha olhe bom bem cara rapaz moço meu minha meus minhas enfim beleza blz ok
+  okay certo sabe lá aqui ali só mesmo mesma tal pois oi olá opa alô obrigado
+  obrigada valeu segue seguinte uns umas mais-ou-menos por-favor por-enquanto sendo-que só-que
+  dessa-vez desta-vez deixa-eu-ver deixa-ver deixa-eu-pensar vamos-lá vamo-lá bora tá-bom tá-certo
+  é-isso só-isso isso-aí acho-que bom-dia boa-tarde boa-noite tudo-bem tudo-bom pronto
+  redondo redondos certinho apenas somente aproximadamente em-torno-de por-volta-de no-caso
+  basicamente inclusive primeiro por-último pra-terminar pra-finalizar trem negócio abraço abs att
+  orçamento orçamentinho anota anote anotar escreve isso gente nossa caramba meu-rei
+  já-instalado já-instalada já-instalados já-instaladas já-colocado já-colocada novo-orçamento`;
+
+/** Verbs that bring in a line or its price, and belong to neither. */
+export const LEADS = `
+  é são era eram foi foram será seria seriam ser fica ficam ficou ficaram ficando ficar ficaria sai
+  saem saiu saindo sair custa custam custou custando custar dá dão deu dando dar vai vão vou vamos
+  vamo ir eu cobro cobrar cobrando cobrei cobra cobramos faço faz fiz fazemos a-gente nós tem têm
+  tenho ter quer querem queria pediu pediram precisa precisam preciso precisar precisando precisou
+  usar uso usei gasta gastar gastei gasto comprar comprei leva põe poe bota coloca coloco boto ponho
+  acrescenta acrescentar adiciona adicionar inclui incluir soma lança deixa deixo valor preço custo
+  tá tô está estou pego mede medindo esqueci faltou falta entra pode = item`;
+
+/** Words of conversation, which no description contains. */
+export const TALK = `
+  ele ela eles elas dele dela deles delas você vocês cê te me mim se lhe que porque pq mas porém
+  quando enquanto onde como quanto quem qual não nao nem nunca já sim senão talvez muito pouco tão
+  estão estava tava tinha teve esse essa esses essas este esta aquele aquela aquilo nada algo
+  alguém coisa coisas monte tudo todo-mundo cliente dono proprietário vizinho marido esposa cunhado
+  amor sei acho disse falou falei fala falar ligou liguei mandou manda mandar mando avisa aviso
+  avisar lembrar lembra lembrete esquecer buscar pegar pega ver vejo vê saber querer poder posso
+  consigo consegue conseguir deve devo combinado combinamos conforme desistiu compra comprou fornece
+  fornecer traz trazer levo trago chover chuva chove caso conta responsabilidade testando gravando
+  incluso inclusa inclusos inclusas incluído incluída incluindo ruim urgente favor agora antes
+  sempre vez chegar chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser
+  puder der estiver indicação indicou`;
+
+/** Past and ongoing verbs are told by their endings; these words only look like them. */
+export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";
+
+/** Typed and clipped forms, and what they stand for. */
+export const ABBREVIATIONS: Record<string, string> = {
+  "p/": "para",
+  p: "para",
+  "c/": "com",
+  "s/": "sem",
+  "m.o": "mão de obra",
+  "m/o": "mão de obra",
+  mo: "mão de obra",
+  mdo: "mão de obra",
+  q: "que",
+  vc: "você",
+  tb: "também",
+  tbm: "também",
+  td: "tudo",
+  hj: "hoje",
+  cd: "cada",
+  ñ: "não",
+  orc: "orçamento",
+  cli: "cliente",
+  serv: "serviço",
+  mat: "material",
+  obs: "observação",
+  pg: "pagamento",
+  pag: "pagamento",
+  pgt: "pagamento",
+  pgto: "pagamento",
+  pagto: "pagamento",
+  desc: "desconto",
+  val: "validade",
+  gar: "garantia",
+  vlr: "valor",
+  tot: "total",
+  inst: "instalação",
+  instal: "instalação",
+  manut: "manutenção",
+  subst: "substituição",
+  limp: "limpeza",
+  desloc: "deslocamento",
+  disj: "disjuntor",
+  diant: "dianteiro",
+  transf: "transferência",
+  tel: "telefone",
+  cel: "celular",
+  end: "endereço",
+  qtd: "quantidade",
+  qtde: "quantidade",
+};
+
+/** Abbreviations whose full stop does not end a sentence. */
+export const DOTTED =
+  "sr sra srta dr dra d dna prof profa av r rod al cond ed ltda n ap apto un unid pç cx sc aprox ref sta sto jd";
+
+/** Words that only their accent tells from another: "é" and "e", "dá" and "da". */
+export const ACCENT_MATTERS = "é dá à às ó ô tê pôr nós pô pó pá sô";
+
+export const NOT_PLURAL = "gás mês simples atrás através inox lápis ônibus grátis pós após mais";

@@ -1,0 +1,130 @@
+// Phrases, in the notation of tokens/patterns.ts: "a|b" is either word, "a?" is optional,
+// "#" is a number, "$" an amount of money and "%" a percentage.
+
+const COSTS = "é|fica|ficou|sai|custa|dá|deu|tá";
+const NAME_A_PRICE = "ver|cotar|orçar|pesquisar|confirmar|consultar|levantar|olhar|calcular|checar";
+
+export const HEADINGS = {
+  service: ["serviço|serviços"],
+  material: ["material|materiais|peças|produtos"],
+  payment: ["pagamento", "forma|formas|condição|condições de pagamento"],
+  notes: ["observação|observações|observa|detalhe|atenção|importante|ps"],
+};
+
+export const EACH = ["cada", "cada um|uma", "unitário", "a|por unidade|peça", "por cada"];
+
+export const TOTAL = [
+  "tudo junto?",
+  "no|ao? total",
+  "ao todo",
+  "todos|todas eles|elas?",
+  "o conjunto|lote|jogo|pacote fechado?",
+  "o serviço todo|completo|inteiro",
+  "fechado",
+  "com? tudo incluso|incluído",
+  "pelos|pelas dois|duas",
+];
+
+export const FREE = [
+  "cortesia|brinde|grátis|gratuito|gratuita|free",
+  "de graça|presente",
+  "por? minha conta",
+  "por conta da casa",
+  "sem custo|cobrar|cobrança",
+  "na faixa",
+  "não|nem vou? te|lhe? cobro|cobrar|cobrei nada?",
+  "não paga|custa nada",
+];
+
+export const PRICE_TO_COME = [
+  `vou|preciso|falta|precisa ${NAME_A_PRICE} o|os? preço|preços|valor|valores?`,
+  `tenho|tem|ter que|de ${NAME_A_PRICE} o|os? preço|preços|valor|valores?`,
+  "não sei|tenho|vi|peguei|fechei o|os? preço|preços|valor|valores ainda?",
+  "não sei quanto é|tá|está|custa|fica|vai|sai ficar|dar|custar|sair?",
+  "não sei ainda",
+  "ainda não sei",
+  "a combinar|confirmar|definir|cotar|orçar|ver|consultar|verificar",
+  "sem preço|valor",
+  "sob consulta",
+  "preço|preços|valor|valores eu? te? passo|vejo|mando|falo|confirmo|dou",
+  "depois eu? te? passo|vejo|mando|coloco|ponho|boto o|os? preço|preços|valor|valores",
+  "eu? vejo|coloco|ponho|passo o? preço|valor? depois",
+  "em branco|aberto",
+  "falta o? preço|valor",
+];
+
+export const CORRECTIONS = [
+  "na verdade|real|realidade",
+  "aliás|minto|mentira|ops|digo|errei|corrigindo|corrige|corrija|correção|desculpa|desculpe|perdão",
+  "peraí|perai|pera|péra|espera|calma",
+  "quer|quis dizer",
+  "ou melhor",
+  "melhor dizendo",
+  "pensando bem|melhor",
+  "me enganei|confundi",
+  "falei|tá errado",
+  "muda|mude|altera|altere|aumenta|abaixa|baixa|diminui|atualiza|ajusta",
+  "pode mudar|alterar|corrigir|aumentar|baixar",
+];
+
+export const REMOVALS = [
+  "tira|tire|retira|remove|remova|cancela|cancele|esquece|esqueça|apaga|exclui|risca|desconsidera",
+  "pode|vamos|melhor tirar|cancelar|esquecer|apagar|excluir|remover|riscar|cortar",
+  "não vai|precisa|quer ter|querer? mais",
+  "deixa pra|para lá",
+  "desistiu",
+];
+
+/** Ways of pointing at the line just said. */
+export const LAST_LINE = "último última anterior";
+
+export const DISCOUNTS = {
+  percent: [
+    "desconto|descontinho|abatimento é|fica? de? uns? %",
+    "% de? desconto|descontinho|abatimento|off",
+    "tira|tiro|tirar|abate|abato|desconta|desconto|menos|dou uns? %",
+  ],
+  amount: [
+    "desconto|descontinho|abatimento é|fica? de? uns? $",
+    "$ de desconto|descontinho|abatimento",
+    "tira|tiro|abate|abato|abater|desconta|descontar|descontando|menos aí? uns? $",
+    "tira|tiro|abate|abato|desconta aí? uns? $ de desconto",
+  ],
+  closeAt: [
+    "fecho|fecha|fechar|fechamos|fechei|fechado|fechando|fechou aí? tudo? por|em|a? $",
+    "faço|faz|fazer|deixo|deixa|deixar|fica|sai tudo por|em|a $",
+    "tudo eu? faço|deixo|fecho por|em $",
+    "arredondo|arredonda|arredondar|arredondando|arredondei tudo? pra|para|em|por $",
+    `com o? desconto ${COSTS}|vai? tudo? por|em|pra? $`,
+  ],
+};
+
+/** A last word on the price, which is a line's own price if that line has none yet. */
+export const OFFERS = ["faço|faz|fazer|deixo|deixa|deixar por|em $"];
+
+export const SUMS = [
+  `total|totalizando|totaliza|somando|soma geral|tudo? ${COSTS}|de? em? $`,
+  `no|ao|o total|todo ${COSTS}|são? em? $`,
+  `tudo junto? ${COSTS} em? $`,
+  "dá|deu|dando|fica|ficou|ficando tudo $",
+  "dá|deu|dando um total de $",
+  "dá|deu|dando|fica|ficou $ no|ao? total|tudo|todo",
+];
+
+/** "Dá 3 mil" after a finished line is a sum, unless a thing follows. */
+export const BARE_SUMS = ["dá|deu|dando|dar $"];
+
+/** Each is followed by a length of time. */
+export const VALIDITY = [
+  "validade do|da? orçamento|proposta? é? de|por|até?",
+  "proposta|preço|valor|preços|valores? é? válido|válida|válidos|vale|valem|valendo por|até|pra|para|de?",
+  "seguro|mantenho|garanto esse|o|este|os? preço|valor|orçamento|preços por|até",
+];
+
+export const DAYS_IN: Record<number, string> = {
+  1: "dia dias d",
+  7: "semana semanas",
+  15: "quinzena",
+  30: "mês meses",
+  365: "ano anos",
+};

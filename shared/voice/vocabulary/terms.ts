@@ -1,0 +1,82 @@
+// Phrases that show what a stretch of prose is about, and that own the numbers in them.
+// The notation is that of tokens/patterns.ts.
+
+const SHARE = "entrada|sinal|adiantamento";
+const WHEN = "adiantado|adiantados|antecipado|antes|agora|depois|hoje";
+const STAGE = "entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|assinatura";
+const METHOD = "pix|cartão|dinheiro|boleto|débito|crédito|cheque";
+const PERIOD = "dia|dias|d|semana|semanas|mês|meses|ano|anos";
+const WEEKDAY = "segunda|terça|quarta|quinta|sexta|sábado|domingo";
+
+export const TERM_PHRASES = {
+  payment: [
+    `${METHOD}|pics|piks|espécie|transferência|ted|maquininha|faturado|carnê|promissória|depósito`,
+    "pagamento|paga|pago|pagar|pagando|pagam|recebo|receber|acerta|acertar|acerto|aceito|aceitamos",
+    "parcelo|parcela|parcelas|parcelado|parcelada|parcelar|parcelamos|divido|dividido|dividir|juros",
+    `metade|resto|restante|saldo|${SHARE}|adiantado|antecipado`,
+    "à|a vista|prazo",
+    "avista",
+    "meio a meio",
+    "# x|vezes|parcelas|boletos|cheques|prestações iguais?",
+    "# x|vezes|parcelas|boletos|cheques|prestações iguais? de $",
+    "parcelo|parcela|parcelado|divido|divide|dividido em até? #",
+    `$ de ${SHARE}`,
+    `$ ${WHEN}`,
+    `$ na|no ${STAGE}|${METHOD}`,
+    "$ pra|para começar|iniciar",
+    "$ quando",
+    `${SHARE}|resto|restante|saldo é? de? $`,
+    `${SHARE} de? %`,
+    "%",
+    "me? paga|adianta $",
+    "# / # / #",
+    "# # e? # dias",
+    "por etapa|semana|quinzena|medição",
+    "todo dia #",
+  ],
+  warranty: [
+    "garantia|garanto|garantido",
+    `# ${PERIOD} de garantia`,
+    `garantia é? de? # ${PERIOD}`,
+  ],
+  schedule: [
+    "prazo|começo|começa|começar|inicio|iniciar|termino|terminar|entrego|demora|agendado|agendar|marcado|previsão",
+    `# ${PERIOD} úteis? de prazo`,
+    `prazo de? entrega|execução? é? de? # ${PERIOD}`,
+    `entrega|faço|leva|pronto|pronta em? até? uns|umas? # ${PERIOD}|horas`,
+    "fica|tá|está pronto|pronta",
+  ],
+  notes: [
+    "material|materiais|peças|produtos é|fica|ficam|são? por conta",
+    "por conta",
+    "não inclui|incluso|inclusa|inclusos|incluído|incluída|incluindo|cobre|entra",
+    "não tá|está|estão incluso|inclusa|inclusos|incluído|incluída",
+    "nota fiscal",
+    "à|a parte",
+  ],
+  /** These belong to whatever is being talked about, and to the schedule when nothing is. */
+  time: [
+    `# ${PERIOD} úteis|corridos?`,
+    `# a|ou # ${PERIOD}`,
+    `${WEEKDAY} feira?`,
+    "segunda-feira|terça-feira|quarta-feira|quinta-feira|sexta-feira",
+    "amanhã|hoje|feriado",
+    "dia # / #",
+    "dia #",
+    "às|das # h|horas?",
+    "as # h|horas",
+    "de|pela|à manhã|tarde|noite",
+    "semana|mês que vem",
+    "próxima|próximo|essa|nessa|esta semana|mês",
+    "fim|final de|do semana|mês",
+    `na|no ${STAGE}|hora|dia`,
+  ],
+};
+
+export type Topic = keyof typeof TERM_PHRASES;
+
+/** Words of the terms that may follow a thing ("porta de entrada") but do not name one. */
+export const TERM_WORDS = `
+  entrada sinal metade resto restante saldo pix dinheiro boleto débito crédito cheque vista garantia
+  prazo desconto validade total final fim início começo término vezes juros dia semana mês ano hoje
+  amanhã sábado domingo segunda terça quarta quinta sexta manhã tarde noite cada reais real pagamento`;
