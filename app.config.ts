@@ -35,7 +35,8 @@ const widgets: WithAndroidWidgetsParams["widgets"] = [
 ];
 
 // The plugin uploads source maps during the build, and fails the build if it cannot.
-const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+const organization = process.env.SENTRY_ORG;
+const project = process.env.SENTRY_PROJECT;
 const sentryPlugin: NonNullable<ExpoConfig["plugins"]> =
   organization && project ? [["@sentry/react-native/expo", { organization, project }]] : [];
 
