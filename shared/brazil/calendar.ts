@@ -21,6 +21,15 @@ export function formatDay(day: Day): string {
   return day.split("-").reverse().join("/");
 }
 
+const MONTHS =
+  "janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro";
+
+/** "6 de janeiro de 2027", and "1º" for the first of a month. */
+export function formatLongDay(day: Day): string {
+  const [year, month = 1, date] = day.split("-").map(Number);
+  return `${date === 1 ? "1º" : date} de ${MONTHS.split(" ")[month - 1]} de ${year}`;
+}
+
 /** "14:05", in Brasília. */
 export function formatTime(instant: Date | string): string {
   return wallClock(instant).slice(11, 16);

@@ -30,6 +30,10 @@ export const present = (...texts: (string | null | false)[]) =>
 /** Parsing a phone number costs more than the rest of a page. */
 export const phoneText = remember(2_000, formatPhone);
 
+/** "CPF 123.456.789-09" */
+export const taxIdText = (taxId: string | null) =>
+  taxId && `${taxIdKind(taxId)} ${formatTaxId(taxId)}`;
+
 export function brandView(
   issuer: Pick<
     Issuer,
@@ -41,10 +45,7 @@ export function brandView(
     name: businessName,
     monogram: monogramOf(businessName),
     tagline: present(profession, city).join(" · "),
-    details: present(
-      whatsapp && phoneText(whatsapp),
-      document && `${taxIdKind(document)} ${formatTaxId(document)}`,
-    ),
+    details: present(whatsapp && phoneText(whatsapp), taxIdText(document)),
     colorHex,
   };
 }

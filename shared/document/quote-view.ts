@@ -50,6 +50,8 @@ export interface QuoteView {
   pix: { payload: string; key: string } | null;
   /** When the client signed, in Brasília. */
   approval: { day: string; time: string } | null;
+  /** Approved, rejected or paid: there is nothing left to ask the client. */
+  settled: boolean;
   /** Null while unpaid; the day may be unknown. */
   paid: { on: string | null } | null;
 }
@@ -122,6 +124,7 @@ export function quoteView(quote: Quote, user: User, now: Date): QuoteView {
     notes: quote.notes,
     pix: pixOf(quote, user),
     approval: approvalOf(quote),
+    settled: quote.paid || quote.respondedAt !== null,
     paid: quote.paid ? { on: quote.paidAt && dayText(quote.paidAt) } : null,
   };
 }

@@ -1,5 +1,5 @@
 /** Caches a pure function's latest results. The bound keeps a long-running server's memory flat. */
-export function remember<Result extends object | string>(
+export function remember<Result extends NonNullable<unknown>>(
   size: number,
   compute: (key: string) => Result,
 ) {

@@ -1,0 +1,212 @@
+import { businessDetails, businessName, facts, mark, party, stamp } from "../blocks/masthead";
+import { fontFace } from "../fonts/font-face";
+import { css, html } from "../html";
+import type { Layout } from "./layout";
+
+/** A painted van: a band of the brand from edge to edge, heavy capitals and solid blocks. */
+export const bold: Layout = {
+  mastheadHeight: 230,
+  descriptionWidth: 48,
+  bleeds: true,
+  masthead: (parts) =>
+    html`<header>
+      <div class="band">
+        <div class="band-top">
+          <div class="brand">
+            ${mark(parts)}
+            <div>${businessName(parts)}</div>
+          </div>
+          ${businessDetails(parts)}
+        </div>
+        <div class="heading">
+          <h1>${parts.title}</h1>
+          ${stamp(parts)}
+          <p class="number">${parts.label}</p>
+        </div>
+      </div>
+      <div class="parties">${party(parts)}${facts(parts)}</div>
+    </header>`,
+  styles: css`
+    ${fontFace("Display", 800, "archivo")}
+    body {
+      --gutter: 44px;
+      --name-size: 23px;
+    }
+    h1,
+    .number,
+    .business-name,
+    .monogram,
+    .group-heading h2,
+    .total-amount,
+    .pix h2 {
+      font-family: Display, Roboto, "Helvetica Neue", Arial, sans-serif;
+      font-weight: 800;
+    }
+    header {
+      --inset: 24px;
+      margin-bottom: var(--air);
+    }
+    .bleeds header {
+      --inset: var(--gutter);
+      margin: calc(-1 * var(--top, 0px)) calc(-1 * var(--gutter)) var(--air);
+    }
+    .band {
+      padding: calc(var(--air) * 2 + 18px) var(--inset) calc(var(--air) * 2 + 2px);
+      color: var(--onFill);
+      background: var(--fill);
+    }
+    .band .tagline,
+    .band .business-details {
+      color: inherit;
+    }
+    .band-top {
+      display: flex;
+      align-items: center;
+      gap: 24px;
+    }
+    .business-details {
+      text-align: right;
+    }
+    .business-details span {
+      display: block;
+    }
+    /* On a tile, a logo in the brand's own colour still shows against the band. */
+    .logo,
+    .logo.on-dark {
+      display: flex;
+      align-items: center;
+      justify-content: center;
+      min-width: 72px;
+      height: 72px;
+      padding: 0 8px;
+      border-radius: 10px;
+    }
+    .logo:not(.on-dark),
+    .monogram {
+      background: #fff;
+    }
+    .logo img,
+    .logo.tall img {
+      max-width: 116px;
+      max-height: 56px;
+    }
+    .logo.wide {
+      height: 60px;
+      padding: 0 12px;
+    }
+    .logo.wide img {
+      max-width: 180px;
+      max-height: 44px;
+    }
+    .monogram {
+      border-radius: 10px;
+      font-size: 28px;
+      color: var(--accent);
+    }
+    .heading {
+      display: flex;
+      align-items: baseline;
+      gap: 16px;
+      margin-top: calc(var(--air) * 2 + 2px);
+      white-space: nowrap;
+    }
+    h1 {
+      margin-right: auto;
+      font-size: 46px;
+      line-height: 48px;
+      letter-spacing: -0.02em;
+      text-transform: uppercase;
+    }
+    .number {
+      font-size: 22px;
+    }
+    .stamp {
+      align-self: center;
+      border-color: #fff;
+    }
+    .parties {
+      padding: calc(var(--air) + 6px) var(--inset) calc(var(--air) + 8px);
+      color: #fff;
+      background: var(--deep);
+    }
+    .parties .label,
+    .party-detail {
+      color: var(--rule);
+    }
+    .fact {
+      text-align: right;
+    }
+    .fact-text {
+      font-weight: 600;
+    }
+    .group-heading {
+      margin-top: calc(var(--air) * 2);
+      padding: 5px 14px;
+      border-radius: 6px;
+      background: var(--tint);
+    }
+    .group-heading h2 {
+      font-size: 15px;
+      letter-spacing: 0.02em;
+      text-transform: uppercase;
+      color: var(--accent);
+    }
+    .line,
+    .subtotal,
+    .adjustment {
+      margin-right: 14px;
+    }
+    .line {
+      margin-left: 14px;
+      border-bottom: 1px solid var(--rule);
+    }
+    .total {
+      align-items: stretch;
+      gap: 0;
+    }
+    .total-caption {
+      padding: 12px 18px;
+      border-radius: 10px 0 0 10px;
+      color: #fff;
+      background: var(--deep);
+    }
+    .total .label {
+      color: var(--rule);
+    }
+    .total-amount {
+      display: flex;
+      align-items: center;
+      justify-content: flex-end;
+      min-width: 292px;
+      padding: 0 14px 0 24px;
+      border-radius: 0 10px 10px 0;
+      font-size: 34px;
+      letter-spacing: -0.01em;
+      color: var(--onFill);
+      background: var(--fill);
+    }
+    .terms,
+    .acceptance {
+      margin: 0 14px;
+    }
+    .term .label,
+    .acceptance .label {
+      color: var(--accent);
+    }
+    .pix {
+      padding-right: 14px;
+      border: 4px solid var(--tint);
+      border-radius: 10px;
+      background: var(--tint);
+    }
+    .qr {
+      border-radius: 6px;
+    }
+    .pix h2 {
+      font-size: 19px;
+      line-height: 24px;
+      text-transform: uppercase;
+      color: var(--accent);
+    }
+  `,
+};

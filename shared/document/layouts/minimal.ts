@@ -1,0 +1,235 @@
+import { businessDetails, businessName, facts, mark, party, stamp } from "../blocks/masthead";
+import { fontFace } from "../fonts/font-face";
+import { css, html } from "../html";
+import type { Layout } from "./layout";
+
+/** An architect's sheet: labels in a rail at the left, large light type, and hardly any ink. */
+export const minimal: Layout = {
+  mastheadHeight: 210,
+  descriptionWidth: 38,
+  masthead: (parts) =>
+    html`<header>
+      <div class="top ${parts.logo?.shape}">
+        <div class="mark">${mark(parts)}</div>
+        <div class="brand"><div>${businessName(parts)}</div></div>
+        ${businessDetails(parts)}
+      </div>
+      <div class="heading">
+        <p class="number">${parts.label}</p>
+        <h1>${parts.title}</h1>
+        ${stamp(parts)}
+      </div>
+      <div class="parties">${party(parts)}${facts(parts)}</div>
+    </header>`,
+  styles: css`
+    ${fontFace("Text", 300, "interLight")}
+    body {
+      --rail: 132px;
+      --name-size: 18px;
+    }
+    .label,
+    .group-heading h2,
+    .number {
+      font-size: 13px;
+      font-weight: 600;
+      letter-spacing: 0;
+      text-transform: none;
+      color: var(--accent);
+    }
+    .number,
+    .party .label,
+    .term .label,
+    .acceptance .label,
+    .mark,
+    .pix-qr {
+      flex: none;
+      width: var(--rail);
+    }
+    .top {
+      display: flex;
+      align-items: center;
+    }
+    .top.wide .mark {
+      order: 1;
+      width: auto;
+    }
+    .top.wide .brand {
+      order: 2;
+    }
+    .top.wide .business-details {
+      order: 3;
+    }
+    .top.wide .mark {
+      margin-right: 24px;
+    }
+    .logo {
+      display: inline-block;
+      vertical-align: top;
+    }
+    .logo img,
+    .logo.on-dark:not(.wide) img {
+      max-width: 92px;
+      max-height: 56px;
+    }
+    .logo.tall img {
+      max-height: 68px;
+    }
+    .logo.wide img {
+      max-width: 190px;
+    }
+    .monogram {
+      width: 56px;
+      height: 56px;
+      border: 1.5px solid var(--accent);
+      border-radius: 50%;
+      font-size: 21px;
+      line-height: 53px;
+      font-weight: 300;
+      color: var(--accent);
+    }
+    .business-name {
+      font-weight: 600;
+      line-height: 1.25;
+    }
+    .business-name.very-long {
+      font-size: 14px;
+    }
+    .business-details {
+      margin-left: 24px;
+      text-align: right;
+    }
+    .business-details span {
+      display: block;
+    }
+    .heading {
+      display: flex;
+      align-items: baseline;
+      padding: calc(var(--air) * 5) 0 calc(var(--air) * 2);
+    }
+    h1 {
+      flex: 1;
+      margin-left: -3px;
+      font-size: 50px;
+      line-height: 56px;
+      font-weight: 300;
+      letter-spacing: -0.035em;
+    }
+    .stamp {
+      align-self: center;
+      border-width: 1px;
+    }
+    .parties {
+      align-items: baseline;
+      gap: 28px;
+    }
+    .party,
+    .term,
+    .acceptance-text {
+      display: flex;
+      align-items: baseline;
+    }
+    .fact {
+      text-align: right;
+    }
+    .fact .label {
+      font-weight: 400;
+      color: var(--muted);
+    }
+    .fact-text {
+      font-size: 14px;
+      line-height: 19px;
+    }
+    /* The heading takes no height, so that its title sits in the rail beside the first line. */
+    .group-heading {
+      display: block;
+      position: relative;
+      margin-top: calc(var(--air) * 3);
+      border-top: 1px solid var(--rule);
+      padding-top: 3px;
+    }
+    .group-heading h2 {
+      position: absolute;
+      top: calc(var(--air) + 3px);
+    }
+    .group-heading .label {
+      display: none;
+    }
+    .line,
+    .subtotal {
+      margin-left: var(--rail);
+    }
+    .line {
+      padding-bottom: calc(var(--air) - 1px);
+    }
+    .line .line-total {
+      font-weight: 400;
+    }
+    .subtotal {
+      padding-top: 2px;
+    }
+    .total {
+      align-items: flex-start;
+      margin-top: calc(var(--air) + 2px);
+      padding-top: calc(var(--air) + 6px);
+      border-top: 3px solid var(--fill);
+    }
+    .total-caption {
+      display: flex;
+      align-items: baseline;
+      padding-top: 4px;
+    }
+    .total .label {
+      flex: none;
+      width: var(--rail);
+    }
+    .in-words {
+      color: var(--muted);
+    }
+    .total-amount {
+      font-size: 42px;
+      line-height: 44px;
+      font-weight: 300;
+      letter-spacing: -0.03em;
+    }
+    .terms {
+      padding-top: calc(var(--air) * 2);
+    }
+    .columns {
+      display: block;
+    }
+    .term + .term {
+      padding-top: calc(var(--air) * 0.7);
+    }
+    .pix {
+      gap: 0;
+      margin-top: calc(var(--air) * 2);
+    }
+    .qr {
+      margin-left: -9px;
+    }
+    .dense .qr {
+      margin-left: -18px;
+    }
+    .pix h2 {
+      font-size: 15px;
+      font-weight: 600;
+    }
+    .acceptance {
+      gap: 24px;
+      padding-top: calc(var(--air) * 2);
+      border-top: 1px solid var(--rule);
+    }
+    .signature {
+      width: 224px;
+    }
+    .online span {
+      font-size: 9px;
+    }
+    .declaration,
+    .discharge,
+    .signed,
+    .purpose {
+      margin-left: var(--rail);
+    }
+  `,
+};
