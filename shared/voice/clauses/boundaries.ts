@@ -1,4 +1,4 @@
-import { following, isAction, isContent, PAUSE, tokenAt } from "../tokens/token";
+import { following, isAction, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
 import type { Piece } from "./piece";
 import { type Scene, seamAt } from "./scene";
 import { isPurpose, isTight } from "./seams";
@@ -6,7 +6,7 @@ import { isPurpose, isTight } from "./seams";
 // Recognisers give little punctuation, so where a line ends is judged from the small words around
 // each piece. Scores are indexed by the pause before it: none, comma, full stop, new line.
 
-const OPEN_AFTER_PAUSE = [0, 0.5, 1, 1.5];
+const OPEN_AFTER_PAUSE = [0, 0.3, 0.5, 0.5];
 const WORD_ACROSS_PAUSE = [0, -1.5, -5, -8];
 const NUMBER_ACROSS_PAUSE = [0, 0, -1.2, -4];
 
@@ -26,15 +26,19 @@ export interface Boundary {
   digresses: number;
   /** A new line of text ends what "observação" began. */
   endsSection: boolean;
+  /** It comes after a preposition. */
+  hangs: boolean;
 }
 
 function openingScore(scene: Scene, piece: Piece): number {
   const seam = seamAt(scene, piece.from);
   const token = tokenAt(scene.tokens, piece.from);
   const { previous } = seam;
+  if (previous.singular === "servico" || previous.singular === "material") return 0.3;
+  if (/^(que|porque|se|quando)$/.test(previous.key) && !seam.lead && seam.pause === PAUSE.none)
+    return -3;
   if (seam.preposition) {
-    const afterHeading = previous.singular === "servico" || previous.wordClass === "symbol";
-    if (afterHeading || seam.lead || seam.contact) return -0.5;
+    if (seam.lead || seam.contact) return -0.5;
     if (isPurpose(seam) || /^pel/.test(seam.preposition))
       return isContent(previous) && !seam.link && seam.pause === 0 ? -2.5 : -0.5;
     return seam.link || seam.pause > PAUSE.none ? -0.5 : -6;
@@ -42,6 +46,7 @@ function openingScore(scene: Scene, piece: Piece): number {
   if (seam.pause > PAUSE.none) return OPEN_AFTER_PAUSE[seam.pause] ?? 0;
   if (seam.link) return 0.4;
   if (previous.wordClass === "verb" && !seam.lead && !seam.contact) return -4;
+  if (isTight(seam) && previous.wordClass === "number" && isPlural(token)) return -1;
   if (!isTight(seam) || !isContent(previous)) return 0;
   return piece.meaning.type !== "word" ||
     isAction(token) ||
@@ -60,6 +65,7 @@ function wordJoinScore(scene: Scene, at: number): number {
   if (seam.preposition) return score - (seam.link ? 1 : 0);
   if (seam.link) score -= 0.7;
   if (seam.contact) score -= 2;
+  if (/^(material|servico)$/.test(token.key)) score -= 2;
   if (seam.article && !afterAction && !seam.link) score -= 2.5;
   const isMidList = seam.link || seam.pause > PAUSE.none;
   if (
@@ -108,9 +114,13 @@ export function boundaryOf(scene: Scene, piece: Piece): Boundary {
     !seam.contact;
   const startsProse = token.wordClass === "talk" || piece.meaning.type === "term";
   return {
-    opens: openingScore(scene, piece) - (isWord && token.wordClass === "term" ? 4 : 0),
+    opens:
+      openingScore(scene, piece) -
+      (isWord && token.wordClass === "term" ? 4 : 0) -
+      (isWord && token.wordClass === "vehicle" ? 2 : 0),
     joins,
     endsSection: seam.pause === PAUSE.line,
+    hangs: seam.preposition !== "",
     followsCount:
       (WORD_ACROSS_PAUSE[seam.pause] ?? 0) -
       (seam.link || (seam.article && !seam.preposition) ? 3 : 0),
@@ -120,8 +130,8 @@ export function boundaryOf(scene: Scene, piece: Piece): Boundary {
       (token.wordClass === "term" ? 4 : 0),
     trails: joins - (isPurpose(seam) && token.wordClass === "verb" ? 1.5 : 4.5),
     digresses:
-      -1.5 -
+      (seam.pause >= PAUSE.stop || piece.from === 0 ? -1 : -1.5) -
       (isMidPhrase && !startsProse ? 1.5 : 0) -
-      (seam.preposition === "de" && isMidPhrase ? 1.5 : 0),
+      (seam.preposition === "de" && !seam.link && seam.pause === PAUSE.none ? 1.5 : 0),
   };
 }

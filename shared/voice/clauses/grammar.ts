@@ -18,37 +18,31 @@ const SEALED = 1 << 9;
 const BASED = 1 << 10;
 const PER_UNIT = 1 << 11;
 const LISTED = 1 << 12;
+/** Its unit says enough: "duas diárias". */
+const SELF_NAMED = 1 << 13;
 
 export type State = number;
 export type Move = readonly [state: State, score: number];
 
 const has = (state: State, flags: number) => (state & flags) !== 0;
 
-const RESUMING = { word: -2.5, number: -0.3 };
+const RESUMING = { word: -3.5, number: -0.8 };
 
 /** What it is worth to end the clause here: a whole line gains, half of one loses. */
 export function closingScore(state: State): number {
   if (!has(state, IN_LINE)) return 0;
   const [described, priced, counted] = [
-    has(state, DESCRIBED),
+    has(state, DESCRIBED | SELF_NAMED),
     has(state, PRICED),
     has(state, COUNTED),
   ];
   if (has(state, CORRECTING)) {
     if (priced || counted) return described && priced ? 2 : 1.5;
-    return has(state, EXCUSED) ? 0 : described ? -1.5 : -2;
+    return has(state, EXCUSED) && described ? 0 : -2;
   }
   if (!described) return has(state, EXCUSED) && !priced && !counted ? 0 : -6;
-  if (!priced)
-    return has(state, EXCUSED)
-      ? 1.5
-      : has(state, LISTED)
-        ? counted
-          ? 1
-          : 0.3
-        : counted
-          ? -1.5
-          : -2;
+  if (!priced && has(state, EXCUSED)) return 1.5;
+  if (!priced) return (has(state, LISTED) ? -0.2 : -2) + (counted ? 0.4 : 0);
   const rateWithoutCount = has(state, PER_UNIT) && !has(state, SEVERAL);
   const countWithoutRate = has(state, SEVERAL) && !has(state, BASED);
   return (
@@ -67,10 +61,11 @@ export const mayResume = (state: State): boolean =>
   has(state, IN_LINE) && has(state, DESCRIBED) && !has(state, PRICED);
 
 function describe(state: State, boundary: Boundary, isWord: boolean): number {
-  if (has(state, SEALED)) return boundary.trails;
+  if (has(state, SEALED))
+    return has(state, DESCRIBED) ? boundary.trails : boundary.followsPrice - 1;
   if (has(state, DESCRIBED)) return boundary.joins + (has(state, IN_PROSE) ? RESUMING.word : 0);
   if (has(state, PRICED)) return isWord ? boundary.followsPrice : -4;
-  if (has(state, COUNTED)) return isWord ? boundary.followsCount : -0.5;
+  if (has(state, COUNTED)) return isWord ? boundary.followsCount : boundary.hangs ? -0.5 : -4;
   return isWord || has(state, CORRECTING) ? 0 : -5;
 }
 
@@ -79,7 +74,7 @@ export function extend(state: State, meaning: Meaning, boundary: Boundary): Move
   const next = state & ~IN_PROSE;
   const started = has(state, DESCRIBED | COUNTED | PRICED);
   const joining = (started ? boundary.joins : 0) + (has(state, IN_PROSE) ? RESUMING.number : 0);
-  const sealing = has(state, DESCRIBED) ? SEALED : 0;
+  const sealing = has(state, DESCRIBED | SELF_NAMED) ? SEALED : 0;
   switch (meaning.type) {
     case "word":
       return [next | DESCRIBED | (meaning.listed ? LISTED : 0), describe(state, boundary, true)];
@@ -89,7 +84,10 @@ export function extend(state: State, meaning: Meaning, boundary: Boundary): Move
       if (has(state, COUNTED)) return undefined;
       const late = has(state, SEALED) ? (has(state, PER_UNIT) ? -0.5 : -2) : 0;
       const score = has(state, PRICED) && !has(state, DESCRIBED) ? boundary.followsPrice : joining;
-      return [next | COUNTED | (meaning.value === 1 ? 0 : SEVERAL), score + late];
+      return [
+        next | COUNTED | (meaning.value === 1 ? 0 : SEVERAL) | (meaning.noun ? SELF_NAMED : 0),
+        score + late,
+      ];
     }
     case "price": {
       if (has(state, PRICED)) return undefined;

@@ -5,17 +5,18 @@ import { type Piece, pieceOf } from "./piece";
 import { basesAt, pricesAt } from "./price-pieces";
 import { quantitiesAt } from "./quantity-pieces";
 import type { Scene } from "./scene";
-import { sizesAt } from "./size-pieces";
+import { isUsualSize, sizesAt } from "./size-pieces";
 
 /** How a word scores inside a description, and inside prose. */
 const WORD_FIT: Partial<Record<WordClass, [line: number, prose: number]>> = {
   verb: [0.3, -0.5],
-  work: [0.4, -0.6],
-  labour: [0.5, -0.8],
+  work: [0.4, -0.8],
+  labour: [0.5, -1.2],
+  vehicle: [0, 0.3],
   supply: [0.4, -0.6],
   fixture: [0.3, -0.5],
   term: [-1, 0.2],
-  talk: [-3.5, 0.3],
+  talk: [-5, 0.3],
 };
 const OTHER_WORD_FIT = [0, -0.3] as const;
 const NUMBER_IN_PROSE = -2.5;
@@ -28,6 +29,8 @@ function wordsAt(scene: Scene, from: number): Piece[] {
   const number = money ?? scene.numerals[from]?.[0];
   if (number) {
     const isArticle = number.to === to && !token.digits && number.value <= 1;
+    if (!money && isUsualSize(scene, from, number.value))
+      return [pieceOf(from, number.to, 0, { type: "prose", money: false })];
     const score = money ? MONEY_IN_PROSE : isArticle ? -0.3 : NUMBER_IN_PROSE;
     const prose = pieceOf(from, number.to, score, { type: "prose", money: !isArticle });
     // A second "um" in a line is only an article: "fazer um reparo com uma chapa".

@@ -87,13 +87,24 @@ const heading =
     if (isLineHeading && isNamed) return undefined;
     const weak = isLineHeading && (article || (preposition !== "" && preposition !== "de"));
     const labelled = tokenAt(scene.tokens, match.to).pause > PAUSE.none;
-    return scored(match, isLineHeading ? (weak ? -1 : labelled ? 1.5 : 1) : 3, {
+    return scored(match, isLineHeading ? (weak ? -1 : labelled ? 2 : 1.5) : 5, {
       type: "heading",
       heading: name,
     });
   };
 
-const term = (topic: Topic): Reader => plain(topic === "time" ? 1 : 1.7, { type: "term", topic });
+const term =
+  (said: Topic): Reader =>
+  (match, scene) => {
+    // "No início" and "quando terminar" date a payment; "começo segunda" is the schedule.
+    const { preposition, previous } = seamAt(scene, match.from);
+    const dates =
+      preposition !== "" ||
+      /^(quando|que|metade|resto|restante)$/.test(previous.key) ||
+      tokenAt(scene.tokens, match.from - 1).key === "%";
+    const topic = said === "schedule" && dates && !match.number ? "time" : said;
+    return scored(match, topic === "time" ? 1 : 1.7, { type: "term", topic });
+  };
 
 const book = phraseBook<Reader>([
   ...Object.entries(phrases.HEADINGS).map(
@@ -111,8 +122,8 @@ const book = phraseBook<Reader>([
   [phrases.REMOVALS, plain(1, { type: "cue", intent: "remove", certain: true })],
   [phrases.DISCOUNTS.percent, discount("percent", 5)],
   [phrases.DISCOUNTS.amount, discount("amount", 4)],
-  [phrases.DISCOUNTS.closeAt, discount("closeAt", 3)],
-  [phrases.OFFERS, discount("closeAt", 0.5)],
+  [phrases.DISCOUNTS.closeAt, discount("closeAt", 5)],
+  [phrases.OFFERS, discount("closeAt", 1.5)],
   [phrases.SUMS, sum(2)],
   [phrases.BARE_SUMS, sum(-1)],
   [phrases.VALIDITY, validity],

@@ -3,7 +3,7 @@ import { unitAt, unitOf } from "../numbers/units";
 import { following, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
 import { type Basis, type Piece, pieceOf } from "./piece";
 import { type Scene, seamAt } from "./scene";
-import { sizeUnitAt } from "./size-pieces";
+import { isUsualSize, sizeUnitAt } from "./size-pieces";
 
 const PREFIXES: Record<string, Basis | undefined> = {
   a: "each",
@@ -37,7 +37,13 @@ function scoreUnmarked(scene: Scene, from: number, amount: Amount, prefixed: boo
     score -= 4;
   if (!prefixed && whole && amount.value < 10) score -= amount.value < 3 ? 4 : 2;
   if (/,\d\d$/.test(last.text)) score += 1;
-  if (!prefixed && amount.value > 20_000) score -= 1;
+  if (prefixed) return score;
+  if (amount.value > 20_000) score -= 1;
+  if (/^d[eoa]$/.test(seam.preposition) && !seam.lead) score -= 1;
+  if (tokenAt(tokens, from - 1).key === "sao" && whole && amount.value <= 30) score -= 3.5;
+  if (!seam.lead && isUsualSize(scene, from, amount.value))
+    score -= seam.previous.wordClass === "vehicle" || amount.value > 1_000 ? 4 : 0.5;
+  if (last.key === "um") score -= 2;
   return score;
 }
 
@@ -75,12 +81,7 @@ function eachAt(scene: Scene, from: number): Piece[] {
   const { tokens } = scene;
   const { key } = tokenAt(tokens, from);
   const isArticle = key === "o" || key === "a";
-  if (
-    !isArticle &&
-    !["por", "cada", "/", "pelo", "pela"].includes(key) &&
-    tokenAt(tokens, from).end - tokenAt(tokens, from).start > 2
-  )
-    return [];
+
   if (!isArticle && !["por", "cada", "/", "pelo", "pela", "para"].includes(key)) return [];
   const noun = following(tokens, from + 1);
   const unit = noun.key === noun.singular ? unitAt(tokens, from + 1) : undefined;
@@ -104,10 +105,18 @@ function eachAt(scene: Scene, from: number): Piece[] {
 /** "As duas", "os três metros". */
 function totalAt(scene: Scene, from: number): Piece[] {
   const { tokens, numerals } = scene;
-  if (!/^(as|os|pelas|pelos)$/.test(tokenAt(tokens, from).key) || !following(tokens, from + 1).key)
+  if (
+    !/^(as|os|pelas|pelos|das|dos)$/.test(tokenAt(tokens, from).key) ||
+    !following(tokens, from + 1).key
+  )
     return [];
   return (numerals[from + 1] ?? []).flatMap(({ value: count, to, cost }) => {
     if (count < 2 || count > 1_000) return [];
+    // "A instalação dos dois" points back at things, and counts nothing.
+    if (tokenAt(tokens, from).key.startsWith("d"))
+      return count <= 4 && !isContent(following(tokens, to))
+        ? [pieceOf(from, to, 0.5, { type: "skip" })]
+        : [];
     const unit = unitOf(following(tokens, to));
     const meaning = { type: "basis", basis: "total", count, unit } as const;
     const named = unit !== undefined || repeatsNoun(scene, to);

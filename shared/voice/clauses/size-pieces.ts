@@ -28,6 +28,7 @@ const NAME_REACH = 4;
 /** How to print the word at this position, if it makes the number before it a size. */
 export function sizeUnitAt({ tokens }: Scene, at: number): string | undefined {
   const word = following(tokens, at);
+  if (word.key === "ah" && word.text === word.key && !word.glued) return undefined;
   if (word.text === "A" || (word.key === "a" && word.glued)) return "A";
   return sizeUnits.get(word.singular) ?? (sizeWords.has(word.singular) ? word.text : undefined);
 }
@@ -48,7 +49,7 @@ function printSize({ tokens }: Scene, from: number, { value, to }: Numeral): str
 }
 
 /** Whether the thing just named is sold in this size. */
-function isUsual({ tokens }: Scene, from: number, value: number): boolean {
+export function isUsualSize({ tokens }: Scene, from: number, value: number): boolean {
   for (let at = from - 1; at >= from - NAME_REACH; at--) {
     const token = tokenAt(tokens, at);
     if (token.wordClass === "number" || tokenAt(tokens, at + 1).pause > PAUSE.comma) return false;
@@ -72,7 +73,7 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
   const size = (end: number, score: number, printed: string) =>
     pieceOf(from, end, score - cost, { type: "size", text: printed });
 
-  const usual = isUsual(scene, from, value);
+  const usual = isUsualSize(scene, from, value);
   const hangs =
     (seam.preposition === "de" || seam.preposition === "com") && !isAction(seam.previous);
   const sizeUnit = sizeUnitAt(scene, to);

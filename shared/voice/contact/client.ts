@@ -23,6 +23,7 @@ const WEIGHT = {
   saved: 3,
   business: 1.5,
   capital: 1.5,
+  capitalisedStranger: 3,
   opening: 1,
   ownLine: 1.5,
   commonWord: -3,
@@ -61,7 +62,15 @@ function continuesName(
   if (!isWordy(token)) return false;
   if (isContent(token) && inOneName(book, first.key, token.key)) return true;
   const isBusiness = businesses.has(first.key);
-  if (titles.has(token.key) && !isBusiness) return false;
+  if (titles.has(token.key) && (!isBusiness || afterParticle)) return false;
+  // "A loja da Poliana" is Poliana's job, "a Loja da Poliana" is a business.
+  if (
+    isBusiness &&
+    !first.capitalised &&
+    afterParticle &&
+    (token.capitalised || firstNames.has(token.key))
+  )
+    return false;
   if (token.capitalised) {
     if (isBusiness) return token.singular !== "servico" && token.key !== "material";
     return isPersonal(token) || (token.wordClass === "unknown" && !/\d/.test(token.key));
@@ -101,7 +110,8 @@ function scoreName({ speech, book }: Scene, name: Range): number {
     score += isCommon && !first.capitalised ? 0 : WEIGHT.firstName;
   else if (isCommon) score += WEIGHT.commonWord;
   else if (second && isPersonal(second)) score += WEIGHT.capital;
-  if (first.capitalised && !opensSentence) score += WEIGHT.capital;
+  if (first.capitalised && !opensSentence)
+    score += isCommon ? WEIGHT.capital : WEIGHT.capitalisedStranger;
   const isSaved = second
     ? inOneName(book, first.key, second.key)
     : !isCommon && isSavedWord(book, first.key);
@@ -176,9 +186,16 @@ export function findClient(
   );
   if (!best) return undefined;
   const mentions: Range[] = [best];
+  let corrected = false;
   for (const other of candidates) {
     const correction =
       other.from >= best.to ? correctionBefore(scene, other.name.from, best.to) : undefined;
+    if (correction === undefined && corrected && other.from === best.to) {
+      // "Não é Sérgio, é Célio".
+      mentions.push((best = other));
+      continue;
+    }
+    corrected = correction !== undefined;
     if (correction !== undefined) best = other;
     if (correction !== undefined || other.value === best.value)
       mentions.push({ from: Math.min(correction ?? other.from, other.from), to: other.to });

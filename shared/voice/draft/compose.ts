@@ -4,7 +4,7 @@ import { type Clauses, groupClauses } from "../clauses/clauses";
 import type { Scene } from "../clauses/scene";
 import type { Step } from "../clauses/search";
 import type { PriceList } from "../knowledge/price-list";
-import { isAction, isThing, type Range } from "../tokens/token";
+import { isAction, isGlue, isThing, PAUSE, type Range, tokenAt } from "../tokens/token";
 import type { LineValues, OpenLine } from "../types";
 import type { Entry } from "./entry";
 import { keepLedger } from "./ledger";
@@ -31,6 +31,7 @@ function isMeant(
   { entry, line }: PricedLine,
   next: PricedLine | undefined,
   nothingPriced: boolean,
+  inProse: boolean,
 ): boolean {
   if (!line.description) return false;
   if (line.unitPrice !== null || entry.priceToCome || entry.announced) return true;
@@ -38,7 +39,26 @@ function isMeant(
   const namesWork =
     head !== undefined && (isAction(head) || isThing(head) || head.wordClass === "labour");
   if (entry.quantity !== undefined && (entry.quantity !== 1 || entry.unit)) return true;
-  return namesWork && (nothingPriced || next?.entry.priceToCome === true || next === undefined);
+  return (
+    namesWork &&
+    (next?.entry.priceToCome === true || (!inProse && (nothingPriced || next === undefined)))
+  );
+}
+
+/** Whether the same sentence runs on into talk, before or after. */
+function touchesChatter(
+  { tokens }: Scene,
+  { from, to }: Range,
+  chatter: ReadonlySet<number>,
+): boolean {
+  let [before, after] = [from - 1, to];
+  while (isGlue(tokenAt(tokens, before)) && tokenAt(tokens, before + 1).pause < PAUSE.stop)
+    before--;
+  while (isGlue(tokenAt(tokens, after)) && tokenAt(tokens, after).pause < PAUSE.stop) after++;
+  return (
+    (chatter.has(before) && tokenAt(tokens, before + 1).pause < PAUSE.stop) ||
+    (chatter.has(after) && tokenAt(tokens, after).pause < PAUSE.stop)
+  );
 }
 
 export function compose(
@@ -56,12 +76,26 @@ export function compose(
     ({ entry }) => entry.cents === undefined || entry.openIndex !== undefined,
   );
 
+  const chatter = new Set(
+    clauses.prose.flatMap((run) =>
+      run.some(({ meaning }) => meaning.type !== "prose") ? [] : run.map(({ from }) => from),
+    ),
+  );
+
   const lines: PricedLine[] = [];
   let subtotal = 0;
   candidates.forEach((candidate, at) => {
     const total = isWithinLimits(candidate.line) ? subtotalOfLines([candidate.line]) : Infinity;
     const fits = lines.length < LIMITS.lines && subtotal + total < LIMITS.cents;
-    if (fits && isMeant(candidate, candidates[at + 1], nothingPriced)) {
+    if (
+      fits &&
+      isMeant(
+        candidate,
+        candidates[at + 1],
+        nothingPriced,
+        touchesChatter(scene, candidate.entry, chatter),
+      )
+    ) {
       lines.push(candidate);
       subtotal += total;
     } else if (candidate.entry.to > 0) unplaced.push(candidate.entry);

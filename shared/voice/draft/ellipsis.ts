@@ -1,7 +1,12 @@
 import type { Scene } from "../clauses/scene";
 import { termsOf } from "../knowledge/terms";
+import { keySet } from "../tokens/keys";
 import { isAction } from "../tokens/token";
 import type { Entry } from "./entry";
+
+const WORKED_ON = keySet(
+  "porta janela grade portão parede teto muro cadeira poltrona tapete colchão sofá cortina",
+);
 
 const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
 
@@ -23,18 +28,13 @@ export function completeFrom(scene: Scene, entry: Entry, before: Entry): void {
   }
   // "Instalar o cooktop 100, a coifa 180".
   const seam = scene.seams[entry.from];
-  if (
-    !head ||
-    verb?.wordClass !== "verb" ||
-    !seam?.article ||
-    entry.announced ||
-    entry.words.some(isAction)
-  )
-    return;
+  if (!head || entry.announced || entry.words.some(isAction)) return;
   const isWorkedOn = head.wordClass === "fixture" || head.wordClass === "place";
   const isSold =
     before.terms.nouns.includes(head.singular) ||
     scene.tokens.slice(entry.from, entry.to).some((token) => token.wordClass === "lead");
-  if (isWorkedOn && !isSold)
+  if (!isWorkedOn || isSold || before.kind !== "service") return;
+  if (WORKED_ON.has(head.singular)) entry.kind = "service";
+  if (verb?.wordClass === "verb" && seam?.article && !entry.unit)
     reword(entry, `${before.description.split(" ")[0]} ${lowerFirst(entry.description)}`, before);
 }

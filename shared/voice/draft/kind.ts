@@ -16,6 +16,8 @@ export function kindOf(
   if (!head) return byTime ? "labour" : unit === "ponto" ? "service" : "material";
   if (head.wordClass === "labour" || /^(diaria|hora)$/.test(head.singular)) return "labour";
   if (heading?.direct) return heading.name === "material" ? "material" : "service";
+  if (isAmong(PACKAGING_UNITS, unit) && head.wordClass === "work" && words.length === 1)
+    return "material";
   if (isAction(head) || head.singular === "ponto" || unit === "ponto") return "service";
   if (words.some((word) => word.wordClass === "labour") && byTime) return "labour";
   if (isAmong(PACKAGING_UNITS, unit)) return "material";

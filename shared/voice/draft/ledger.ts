@@ -102,8 +102,12 @@ class Bookkeeper implements Ledger {
 
   private remove(said: Entry): void {
     const pointsBack = said.words.every((word) => lastLine.has(word.key));
-    const target =
-      said.description && !pointsBack ? findTarget(this.entries, said, 0.5) : this.last;
+    const { last } = this;
+    // "O nicho pode tirar": the thing was named first, and taken for a line.
+    const namedFirst = pointsBack && last && last.cents === undefined && last.to >= said.from - 2;
+    const earlier = namedFirst ? findTarget(this.entries.slice(0, -1), last, 0.5) : undefined;
+    if (earlier) Object.assign(earlier, { removed: true, from: last?.from, to: said.to });
+    const target = pointsBack ? last : findTarget(this.entries, said, 0.5);
     if (target) Object.assign(target, { removed: true, from: said.from, to: said.to });
     else if (said.cents === undefined) this.unplaced.push(said);
     else
@@ -129,9 +133,11 @@ class Bookkeeper implements Ledger {
       named ?? (said.words.length === 0 || (isUnfinished && hasFigures) ? last : undefined);
     if (!target) return hasFigures ? this.add(said, statement) : void this.unplaced.push(said);
 
+    const figures = [said.quantity, said.cents, said.cents && said.cents / 100];
+    if (!said.description && figures.some((figure) => figure && this.replaced.includes(figure)))
+      return;
     settleBareNumber(said, statement, target);
-    const figure = said.quantity ?? said.cents;
-    if (!said.description && figure !== undefined && this.replaced.includes(figure)) return;
+
     if (!named && said.words.length > 0) {
       completeFrom(this.scene, said, target);
       target.description = "";
@@ -140,7 +146,7 @@ class Bookkeeper implements Ledger {
   }
 
   private amend(target: Entry, said: Entry): void {
-    this.replaced = [target.quantity, target.cents];
+    this.replaced = [said.quantity && target.quantity, said.cents && target.cents];
     patch(target, said);
     this.last = target;
   }
@@ -159,9 +165,12 @@ class Bookkeeper implements Ledger {
       return;
     }
     const seam = this.scene.seams[statement.from];
-    const target = findTarget(this.entries, said, 1);
+    const target =
+      findTarget(this.entries, said, 1) ??
+      (said.description.toLowerCase() === last?.unit ? last : undefined);
     const isDefinite = seam?.article === true || seam?.pause !== 0;
     const countsFirst = statement.wording[0]?.meaning.type === "quantity";
+    if (said.description.toLowerCase() === target?.unit) said.basis = "each";
     if (target && !said.announced && !countsFirst && isDefinite) {
       const fillsPrice = said.cents !== undefined && target.cents === undefined;
       const recounts = said.cents === undefined && said.quantity !== undefined && seam?.article;

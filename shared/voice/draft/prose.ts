@@ -1,7 +1,7 @@
 import type { Piece } from "../clauses/piece";
 import { type Scene, seamAt } from "../clauses/scene";
 import { capitalise } from "../contact/proper-names";
-import { isContent, isGlue, PAUSE, type Range, tokenAt } from "../tokens/token";
+import { following, isContent, isGlue, PAUSE, type Range, tokenAt } from "../tokens/token";
 import type { Topic } from "../vocabulary/terms";
 
 export type Subject = Exclude<Topic, "time"> | "leftover";
@@ -82,14 +82,13 @@ export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] 
       if (isHeaded) section = topic;
       else if (seamAt(scene, first.from).pause === PAUSE.line && topic && section === "payment")
         section = undefined;
-      const subject =
-        section === "notes" && topic === "payment" && !isHeaded && false
-          ? "notes"
-          : (topic ?? section ?? (topics.length > 0 ? "schedule" : "leftover"));
+      const subject = topic ?? section ?? (topics.length > 0 ? "schedule" : "leftover");
       const from = isHeaded
         ? first.to
         : withLeadIn(scene, first.from, passages[passages.length - 1]?.to ?? 0);
-      const to = part[part.length - 1]?.to ?? from;
+      let to = part[part.length - 1]?.to ?? from;
+      // "Metade depois" ends on a word that elsewhere only joins two lines.
+      if (following(scene.tokens, to).key === "depois") to++;
       const strayNumber =
         !section && part.some(({ meaning }) => meaning.type === "prose" && meaning.money);
       if (to > from) passages.push({ from, to, subject, strayNumber });
@@ -103,7 +102,7 @@ export function saysSomething({ tokens }: Scene, { from, to }: Range): boolean {
   const said = tokens.slice(from, to).filter((token) => !isGlue(token));
   return (
     said.length > 2 ||
-    said.some((token) => isContent(token) || token.wordClass === "number" || token.key.length > 5)
+    said.some((token) => isContent(token) || token.digits || token.key.length > 4)
   );
 }
 

@@ -16,6 +16,8 @@ const scales = valueByWord(SCALES, Number);
 
 /** "Cento e vinte | e três joelhos": ending a number where it could have gone on. */
 const STOPPED_EARLY = 2.5;
+/** "Mil | e duzentos": two prices are seldom said so that they run together. */
+const CUT_IN_TWO = 4.5;
 /** "E uma" mostly brings in the next thing. */
 const STOPPED_BEFORE_ARTICLE = 0.3;
 /** "Vinte três" for "vinte e três". */
@@ -59,7 +61,7 @@ export function readCardinals(tokens: readonly Token[], from: number): Numeral[]
       if (scale >= lastScale || group >= 1_000 * scale || (joined && group > 0)) break;
       if (token.key === "k" && group === 0) break;
       total += (group || 1) * scale;
-      [group, room, lastScale, stopping] = [0, Math.min(scale, 1_000), scale, 2 * STOPPED_EARLY];
+      [group, room, lastScale, stopping] = [0, Math.min(scale, 1_000), scale, CUT_IN_TWO];
     } else if (part !== undefined && part < room && (isFirst || part > 0)) {
       const afterScale = total > 0 && group === 0;
       if (token.digits && !isFirst && !(afterScale && (joined || part >= 100))) break;
@@ -67,13 +69,14 @@ export function readCardinals(tokens: readonly Token[], from: number): Numeral[]
         if (afterScale && part >= 100) stopping = STOPPED_EARLY;
         else strain += MISSING_AND;
       }
+      if (joined && part >= 10) stopping = CUT_IN_TWO;
       if (joined && part === 1) stopping = STOPPED_BEFORE_ARTICLE;
       group += part;
       room = token.digits || token.key === "cem" || part === 0 ? 0 : roomAfter(part);
     } else break;
 
     for (const shorter of readings) if (shorter.to >= at - 1) shorter.cost += stopping;
-    const unfinished = token.key === "cento" ? 2 * STOPPED_EARLY : 0;
+    const unfinished = token.key === "cento" ? CUT_IN_TWO : 0;
     readings.push({ value: total + group, to: at + 1, cost: strain + unfinished });
   }
   return readings;

@@ -3,7 +3,7 @@ import { cardinalOf, type Numeral, readCardinals, scaleOf, valueOfDigits } from 
 
 const VULGAR_FRACTIONS: Record<string, number> = { "½": 0.5, "¼": 0.25, "¾": 0.75 };
 /** Reading "dois" out of "dois e meio" or "dois vírgula cinco". */
-const FRACTION_DROPPED = 2;
+const FRACTION_DROPPED = 3;
 const MOST_DECIMALS = 3;
 
 export const isHalf = (token: Token): boolean => token.key === "meio" || token.key === "meia";
@@ -91,9 +91,13 @@ export function readNumerals(tokens: readonly Token[], from: number): Numeral[] 
   const readings = [...readRatio(tokens, from), ...readSpacedDigits(tokens, from)];
   for (const whole of readCardinals(tokens, from)) {
     const longer = withFractions(tokens, whole);
-    const dropped = longer.length > 0 || following(tokens, whole.to).key === "/";
-    const beforeUnit = following(tokens, whole.to + 1).wordClass !== "number";
-    const cost = whole.cost + (dropped && !beforeUnit ? FRACTION_DROPPED : 0);
+    const dropped =
+      longer.length > 0 ||
+      readings.some(({ to }) => to === whole.to + 2 && following(tokens, whole.to).key === "/");
+    // "Um ponto oitenta" may as well be one outlet for 80 reais.
+    const isOutlet =
+      following(tokens, whole.to).key === "ponto" && tokenAt(tokens, from - 1).key !== "valor";
+    const cost = whole.cost + (dropped && !isOutlet ? FRACTION_DROPPED : 0);
     readings.push({ ...whole, cost }, ...longer);
   }
   return readings.sort(byLikelihood);

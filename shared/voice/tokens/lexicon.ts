@@ -63,7 +63,7 @@ function classByEnding(singular: string): WordClass {
   if (singular.length < 5 || notWork.has(singular) || notTalk.has(singular)) return "unknown";
   if (/[aei]r$/.test(singular)) return "verb";
   if (/(cao|mento|agem)$/.test(singular)) return "work";
-  return /(ou|[aei]ndo|[aei]ram|ava|ei|amos|emos)$/.test(singular) ? "talk" : "unknown";
+  return /(ou|iu|[aei]ndo|[aei]ram|ava|ei|amos|emos)$/.test(singular) ? "talk" : "unknown";
 }
 
 export function classOf(key: string, singular: string): WordClass {

@@ -34,7 +34,7 @@ export const WORK_NOUNS = `
   reparo repintura requadro restauração restauro retífica retirada retoque revisão revitalização
   roçada roçagem rodízio sangria sanitização scanner socorro solda substituição teste textura tosa
   transporte tratamento troca vedação verificação visita vistoria vitrificação aluguel locação taxa
-  condução elétrica hidráulica encanamento lavação quebra`;
+  condução encanamento lavação quebra trabalho`;
 
 /** Each row means the same on a price list. */
 export const SAME_WORK = [
@@ -53,7 +53,7 @@ export const SAME_WORK = [
 export const LABOUR = `
   mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador
   carpinteiro marceneiro gesseiro jardineiro serralheiro soldador azulejista mecânico diarista
-  faxineira técnico montador peão empreitada hora-técnica trabalho`;
+  faxineira técnico montador peão hora-técnica`;
 
 /** Nouns and adjectives that end like an infinitive or like a name for work. */
 export const NOT_WORK = `

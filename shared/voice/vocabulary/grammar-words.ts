@@ -7,7 +7,8 @@ export const PREPOSITIONS = `
   ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela`;
 
 /** Words that join one line to the next. */
-export const LINKS = "e mais aí daí também + depois ainda outro outra outros outras fora além";
+export const LINKS = `
+  e mais aí daí também + depois ainda outro outra outros outras fora além tb`;
 
 /** Sounds that carry nothing, dropped wherever they come. */
 export const NOISES = `
@@ -34,21 +35,21 @@ export const LEADS = `
   tenho ter quer querem queria pediu pediram precisa precisam preciso precisar precisando precisou
   usar uso usei gasta gastar gastei gasto comprar comprei leva põe poe bota coloca coloco boto ponho
   acrescenta acrescentar adiciona adicionar inclui incluir soma lança deixa deixo valor preço custo
-  tá tô está estou pego mede medindo esqueci faltou falta entra pode = item`;
+  tá tô está estou pego mede medindo esqueci faltou falta entra pode = item dou damos`;
 
 /** Words of conversation, which no description contains. */
 export const TALK = `
   ele ela eles elas dele dela deles delas você vocês cê te me mim se lhe que porque pq mas porém
   quando enquanto onde como quanto quem qual não nao nem nunca já sim senão talvez muito pouco tão
-  estão estava tava tinha teve esse essa esses essas este esta aquele aquela aquilo nada algo
-  alguém coisa coisas monte tudo todo-mundo cliente dono proprietário vizinho marido esposa cunhado
-  amor sei acho disse falou falei fala falar ligou liguei mandou manda mandar mando avisa aviso
-  avisar lembrar lembra lembrete esquecer buscar pegar pega ver vejo vê saber querer poder posso
-  consigo consegue conseguir deve devo combinado combinamos conforme desistiu compra comprou fornece
-  fornecer traz trazer levo trago chover chuva chove caso conta responsabilidade testando gravando
-  incluso inclusa inclusos inclusas incluído incluída incluindo ruim urgente favor agora antes
-  sempre vez chegar chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser
-  puder der estiver indicação indicou`;
+  estão estava tava tinha teve esse essa esses essas este esta aquele aquela aquilo nada algo alguém
+  coisa coisas monte tudo todo-mundo cliente dono proprietário vizinho marido esposa cunhado amor
+  sei acho disse falou falei fala falar ligou liguei mandou manda mandar mando avisa avisar lembrar
+  lembra lembrete esquecer buscar pegar pega ver vejo vê saber querer poder posso consigo consegue
+  conseguir deve devo combinado combinamos conforme desistiu compra comprou fornece fornecer traz
+  trazer levo trago chover chuva chove caso conta responsabilidade testando gravando incluso inclusa
+  inclusos inclusas incluído incluída incluindo ruim urgente favor agora antes sempre vez chegar
+  chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser puder der estiver
+  indicação indicou vírgula centavo centavos`;
 
 /** Past and ongoing verbs are told by their endings; these words only look like them. */
 export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";
@@ -65,7 +66,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   mdo: "mão de obra",
   q: "que",
   vc: "você",
-  tb: "também",
+
   tbm: "também",
   td: "tudo",
   hj: "hoje",
@@ -93,7 +94,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   limp: "limpeza",
   desloc: "deslocamento",
   disj: "disjuntor",
-  diant: "dianteiro",
+
   transf: "transferência",
   tel: "telefone",
   cel: "celular",

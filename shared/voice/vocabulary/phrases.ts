@@ -21,6 +21,7 @@ export const TOTAL = [
   "o conjunto|lote|jogo|pacote fechado?",
   "o serviço todo|completo|inteiro",
   "fechado",
+  "na|por|de empreitada|empreita",
   "com? tudo incluso|incluído",
   "pelos|pelas dois|duas",
 ];
@@ -72,7 +73,7 @@ export const REMOVALS = [
   "pode|vamos|melhor tirar|cancelar|esquecer|apagar|excluir|remover|riscar|cortar",
   "não vai|precisa|quer ter|querer? mais",
   "deixa pra|para lá",
-  "desistiu",
+  "desistiu do|da|de",
 ];
 
 /** Ways of pointing at the line just said. */

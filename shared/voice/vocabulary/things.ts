@@ -70,4 +70,4 @@ export const VEHICLES = `
 export const SET_PHRASES = `
   sem-fio por-fora por-dentro a-gás a-seco a-óleo
   a-vapor sob-medida pós-obra bem-estar meia-parede meia-altura meia-esquadria quente-e-frio
-  lava-e-seca dupla-face passa-cabo pé-direito tira-de-led alta-pressão`;
+  lava-e-seca dupla-face passa-cabo pé-direito tira-de-led vão-de-porta vão-da-porta vão-de-janela vão-livre alta-pressão`;
