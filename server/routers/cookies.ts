@@ -1,0 +1,26 @@
+import { randomUUID } from "node:crypto";
+
+import type { Request, Response } from "express";
+
+import { DAY_MS } from "@shared/brazil/calendar";
+import { id } from "@shared/model/fields";
+
+function remember(response: Response, name: string, value: string, days: number): void {
+  const { secure } = response.req;
+  response.cookie(name, value, { httpOnly: true, sameSite: "lax", secure, maxAge: days * DAY_MS });
+}
+
+export function markAsOwner(response: Response, ownerKey: string): void {
+  remember(response, "owner", ownerKey, 400);
+}
+
+export function isOwner(request: Request, ownerKey: string): boolean {
+  return request.cookies.owner === ownerKey;
+}
+
+/** A random name for this browser, made now if it has none. */
+export function visitorOf(request: Request, response: Response): string {
+  const visitor = id.safeParse(request.cookies.visitor).data ?? randomUUID();
+  remember(response, "visitor", visitor, 2);
+  return visitor;
+}
