@@ -6,6 +6,7 @@ import type { CatalogItem, Price } from "@shared/model/item";
 import type { Quote, QuoteContent, QuoteStatus } from "@shared/model/quote";
 import type { Receipt, ReceiptContent } from "@shared/model/receipt";
 import type { Profile, User } from "@shared/model/user";
+import type { ConflictCause, LinkSettings } from "@shared/sync/replies";
 
 export type RecordType =
   "profile" | "client" | "catalogItem" | "quote" | "receipt" | "card" | "media";
@@ -27,13 +28,16 @@ export interface Refusal {
   id: string;
   /** What the provider calls the record: a client's name, a description. */
   label: string;
+  /** The API's error code, such as "notPaid" or "badImage", for a message in the user's language. */
+  code: string;
+  /** The server's own words, in English. */
   reason: string;
 }
 
 /** How a conflict was settled, kept until the provider has seen it. */
 export interface ConflictNotice {
   id: string;
-  cause: "answeredFirst" | "editedElsewhere" | "deletedElsewhere" | "deletionRefused";
+  cause: ConflictCause;
   clientName: string;
   /** The quote to look at: the new copy, or the one that was not deleted. */
   quoteId: string;
@@ -60,6 +64,7 @@ export interface FollowUp {
 export interface AccountState {
   user: User;
   card: Card | null;
+  links: LinkSettings;
   /** Each rises when records of that type change, so that screens know to read again. */
   versions: Record<RecordType, number>;
   syncing: boolean;
@@ -87,8 +92,15 @@ export interface Account {
       limit: number;
     }): Promise<QuoteSummary[]>;
     get(id: string): Promise<(Quote & { sync: SyncMark }) | null>;
-    /** With no id, a new draft. An edit to a quote since answered, paid or deleted becomes one too. */
-    save(id: string | null, content: QuoteContent & { pixEnabled: boolean }): Promise<Quote>;
+    /**
+     * With no id, a new draft. An edit to a quote since answered, paid or deleted becomes one too,
+     * and so does an edit to one whose content is no longer `openedWith`, what the editor loaded.
+     */
+    save(
+      id: string | null,
+      content: QuoteContent & { pixEnabled: boolean },
+      openedWith?: QuoteContent,
+    ): Promise<Quote>;
     duplicate(id: string): Promise<Quote>;
     markSent(id: string): Promise<void>;
     withdraw(id: string): Promise<void>;
