@@ -30,6 +30,8 @@ await whenStale(server, () =>
     platform: "node",
     target: "node20",
     format: "esm",
+    // local.mjs is the package's command.
+    banner: { js: "#!/usr/bin/env node" },
   }),
 );
 
