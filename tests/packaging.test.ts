@@ -42,7 +42,7 @@ it("links every library with native code into the Android app", () => {
     ...Object.keys(autolinking("react-native-config").dependencies),
   ];
   const native = Object.keys(devDependencies).filter((name) =>
-    existsSync(`node_modules/${name}/android`),
+    existsSync(`node_modules/${name}/android/build.gradle`),
   );
 
   expect(native).toContain("expo-speech-recognition");
