@@ -17,6 +17,8 @@ export function onUrl(listener: (url: string) => void): () => void {
   return () => subscription.remove();
 }
 
+export const hasSystemSettings: boolean = true;
+
 export function openSystemSettings(): Promise<void> {
   return Linking.openSettings();
 }

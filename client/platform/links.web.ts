@@ -18,4 +18,6 @@ export function onUrl(): () => void {
 }
 
 /** A page cannot open the browser's settings. */
+export const hasSystemSettings = false;
+
 export async function openSystemSettings(): Promise<void> {}

@@ -1,0 +1,90 @@
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+
+import { RADIUS, SIZE, SPACE } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+import { AppText } from "./AppText";
+import { attempt } from "./useAction";
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  value: Value;
+  onChange: (option: Value) => unknown;
+  /** `bare` leaves the label to screen readers; `scrolling` also keeps to one line. */
+  look?: "labelled" | "bare" | "scrolling";
+}
+
+/** One choice among a few. */
+export function Chips<Value extends string | number>(props: Props<Value>) {
+  const { label, options, labelOf, value, onChange, look = "labelled" } = props;
+  const theme = useTheme();
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, look !== "scrolling" && styles.wrap]}
+    >
+      {options.map((option) => {
+        const chosen = option === value;
+        const colours = chosen
+          ? { backgroundColor: theme.fill, borderColor: theme.fill }
+          : { backgroundColor: theme.card, borderColor: theme.border };
+        return (
+          <Pressable
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => attempt(() => onChange(option))}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          >
+            <View style={[styles.chip, colours]}>
+              <AppText type="label" color={chosen ? theme.onFill : theme.muted}>
+                {labelOf(option)}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+  if (look === "bare") return chips;
+  if (look === "scrolling") {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bleed}
+        contentContainerStyle={styles.inset}
+      >
+        {chips}
+      </ScrollView>
+    );
+  }
+  return (
+    <View>
+      <AppText type="label" tone="muted" aria-hidden>
+        {label}
+      </AppText>
+      {chips}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", columnGap: 6 },
+  wrap: { flexWrap: "wrap" },
+  target: { minHeight: SIZE.target, minWidth: SIZE.target, justifyContent: "center" },
+  pressed: { opacity: 0.6 },
+  chip: {
+    alignItems: "center",
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  bleed: { marginHorizontal: -SPACE.lg, flexGrow: 0 },
+  inset: { paddingHorizontal: SPACE.lg },
+});

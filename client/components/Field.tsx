@@ -1,0 +1,106 @@
+import { useState, type ReactNode, type Ref } from "react";
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from "react-native";
+
+import { RADIUS, SIZE, SPACE, TYPE } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+import { AppText } from "./AppText";
+import { KEYBOARDS, type Keyboard } from "./keyboards";
+
+export interface FieldProps extends Omit<TextInputProps, "style"> {
+  label: string;
+  keyboard: Keyboard;
+  error?: string;
+  /** Leaves the message to the caller, for fields too narrow to hold one. */
+  errorElsewhere?: boolean;
+  hint?: string;
+  highlighted?: boolean;
+  /** A button at the end of the box. */
+  accessory?: ReactNode;
+  minLines?: number;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps) {
+  const { label, keyboard, error, errorElsewhere, hint, highlighted, accessory, ...rest } = props;
+  const { minLines = 1, style, onFocus, onBlur, ...input } = rest;
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const restingBorder = focused || highlighted ? theme.primary : theme.inputBorder;
+  const box = {
+    borderColor: error ? theme.error : restingBorder,
+    backgroundColor: highlighted ? theme.tints.info.ground : theme.card,
+    boxShadow: focused ? `0 0 0 1px ${error ? theme.error : theme.primary}` : undefined,
+  };
+  const grows = keyboard === "prose";
+  return (
+    <View style={[styles.field, style]}>
+      <AppText type="label" tone="muted" aria-hidden>
+        {label}
+      </AppText>
+      <View style={[styles.box, box]}>
+        <View style={styles.stretch}>
+          {/* An unseen copy of the text sizes the box, which a browser's textarea would not do. */}
+          {grows && (
+            <AppText aria-hidden style={[styles.text, styles.sizer, minHeightOf(minLines)]}>
+              {`${input.value || (input.placeholder ?? "")} `}
+            </AppText>
+          )}
+          <TextInput
+            {...KEYBOARDS[keyboard]}
+            {...input}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={theme.placeholder}
+            style={[styles.text, styles.input, grows && styles.overlay, { color: theme.text }]}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+          />
+        </View>
+        {accessory}
+      </View>
+      {!errorElsewhere && <ErrorText message={error} />}
+      {hint && !error ? (
+        <AppText type="caption" tone="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export function ErrorText({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <AppText type="caption" tone="error" role="alert" aria-live="polite">
+      {message}
+    </AppText>
+  );
+}
+
+const PADDING = (SIZE.target - TYPE.body.lineHeight) / 2;
+const minHeightOf = (lines: number) => ({ minHeight: lines * TYPE.body.lineHeight + 2 * PADDING });
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  box: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS.input },
+  stretch: { flex: 1, minWidth: 0 },
+  text: { paddingHorizontal: SPACE.md, paddingVertical: PADDING },
+  input: { ...TYPE.body, minHeight: SIZE.target, outlineWidth: 0, outlineStyle: "solid" },
+  sizer: { opacity: 0, maxHeight: 260, overflow: "hidden" },
+  overlay: { position: "absolute", inset: 0, textAlignVertical: "top" },
+});

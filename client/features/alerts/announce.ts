@@ -1,0 +1,49 @@
+import { create } from "zustand";
+
+import { toast } from "@/components/Toast";
+import type { Account, QuoteEvent } from "@/data/types";
+import { t } from "@/i18n";
+import {
+  reconcileReminders,
+  showNotification,
+  showsSystemNotifications,
+} from "@/platform/notifications";
+
+/** Events that a browser, which has no system notifications here, shows above the quotes. */
+export const useInAppEvents = create<{ events: QuoteEvent[] }>(() => ({ events: [] }));
+
+const without = (quoteId: string) =>
+  useInAppEvents.getState().events.filter((event) => event.quoteId !== quoteId);
+
+export const dismissEvent = ({ quoteId }: QuoteEvent) =>
+  useInAppEvents.setState({ events: without(quoteId) });
+
+export async function announce(event: QuoteEvent): Promise<void> {
+  const { type, quoteId, clientName } = event;
+  const title = t.alerts[type](clientName);
+  if (showsSystemNotifications) {
+    return showNotification({ id: `${type}-${quoteId}`, title, body: t.alerts.tapToOpen, quoteId });
+  }
+  useInAppEvents.setState({ events: [event, ...without(quoteId)] });
+  toast(title);
+}
+
+/** Makes the device's reminders match the quotes that still await an answer. */
+export async function scheduleReminders({ quotes }: Account): Promise<void> {
+  const followUps = await quotes.followUps();
+  await reconcileReminders(
+    followUps.map(({ quoteId, clientName, dueAt }) => ({
+      id: `follow-up-${quoteId}`,
+      title: t.alerts.followUp(clientName),
+      body: t.alerts.followUpBody,
+      quoteId,
+      at: dueAt,
+    })),
+  );
+}
+
+/** A signed-out phone shows nothing of the account's clients. */
+export async function forgetAlerts(): Promise<void> {
+  useInAppEvents.setState({ events: [] });
+  await reconcileReminders([]);
+}

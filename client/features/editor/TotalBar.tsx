@@ -1,0 +1,42 @@
+import { View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { ErrorText } from "@/components/Field";
+import { flex, Row } from "@/components/Row";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { t } from "@/i18n";
+import { formatBrl } from "@shared/brazil/money";
+
+import { draftTotals, linesProblem } from "./read-draft";
+import { useDraft, type EditorPart } from "./useDraft";
+
+/** The live total, the way back to the microphone, and whatever stops a save that no field shows. */
+export function TotalBar({ draftKey, obstacle }: EditorPart) {
+  const navigation = useAppNavigation();
+  const total = useDraft(draftKey, (draft) => draftTotals(draft).total);
+  const problem = useDraft(draftKey, (draft) =>
+    draft.questions.length > 0 ? t.review.answerFirst : linesProblem(draft),
+  );
+  return (
+    <View>
+      <ErrorText message={obstacle ? problem : undefined} />
+      <Row wrap>
+        <Row role="group" aria-label={t.editor.total} style={flex.share}>
+          <AppText type="label" tone="muted">
+            {t.editor.total}
+          </AppText>
+          <AppText type="title" maxFontSizeMultiplier={1.3}>
+            {formatBrl(total)}
+          </AppText>
+        </Row>
+        <Button
+          look="plain"
+          icon="mic"
+          label={t.voice.moreTitle}
+          onPress={() => navigation.navigate("Voice", { draftKey })}
+        />
+      </Row>
+    </View>
+  );
+}

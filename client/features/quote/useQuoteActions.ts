@@ -1,0 +1,85 @@
+import { confirm } from "@/components/Dialog";
+import type { IconName } from "@/components/Icon";
+import type { MenuAction } from "@/components/Menu";
+import type { Action } from "@/components/useAction";
+import { useAccount, useQuoteLink } from "@/data/hooks";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { t } from "@/i18n";
+import { openUrl } from "@/platform/links";
+import { whatsappLink } from "@shared/brazil/phone";
+import type { Quote } from "@shared/model/quote";
+import { isEditable } from "@shared/quote/status";
+
+import { useOpenEditor } from "../editor/useOpenEditor";
+import { followUpMessage } from "./messages";
+import { sendPdf } from "./sending";
+import { useLinkActions } from "./useLinkActions";
+
+/** What can be done with a quote now: the natural next step, and the rest. */
+export function useQuoteActions(quote: Quote) {
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const openEditor = useOpenEditor();
+  const link = useQuoteLink(quote.id);
+  const { copyLink, shareLink } = useLinkActions(quote);
+  const { quotes } = account;
+  const quoteId = quote.id;
+  const action = (label: string, icon: IconName, onPress: Action): MenuAction => ({
+    label,
+    icon,
+    onPress,
+  });
+
+  const sharePdf = action(t.detail.sharePdf, "share-2", () =>
+    sendPdf(account, quoteId, quote.status === "draft"),
+  );
+  const followUp = action(t.detail.followUp, "message-circle", () =>
+    openUrl(whatsappLink(quote.clientSnapshot.phone, followUpMessage(quote, link?.forClient))),
+  );
+  const markPaid = action(t.detail.markPaid, "check-circle", async () => {
+    await quotes.setPaid(quoteId, true);
+    navigation.navigate("Receipt", { quoteId });
+  });
+  const receipt = action(t.receipt.title, "edit-3", () =>
+    navigation.navigate("Receipt", { quoteId }),
+  );
+  const duplicate = action(t.detail.duplicate, "copy", async () => {
+    const copy = await quotes.duplicate(quoteId);
+    navigation.replace("Quote", { quoteId: copy.id });
+    await openEditor.quote(copy);
+  });
+  const remove = action(t.common.delete, "trash-2", async () => {
+    if (
+      !(await confirm(
+        { title: t.detail.deleteTitle, message: t.detail.deleteMessage },
+        t.common.delete,
+      ))
+    )
+      return;
+    await quotes.remove(quoteId);
+    navigation.goBack();
+  });
+
+  const byStatus = {
+    draft: sharePdf,
+    sent: followUp,
+    viewed: followUp,
+    approved: markPaid,
+    rejected: duplicate,
+  };
+  const next = quote.paid ? receipt : byStatus[quote.status];
+  const all = [
+    action(t.editor.preview, "file-text", () => navigation.navigate("Preview", { quoteId })),
+    isEditable(quote) && action(t.common.edit, "edit-2", () => openEditor.quote(quote)),
+    sharePdf,
+    action(t.common.shareLink, "send", shareLink),
+    action(t.common.copyLink, "link", copyLink),
+    link && action(t.detail.openPage, "external-link", () => openUrl(link.forOwner)),
+    quote.paid
+      ? action(t.detail.markUnpaid, "rotate-ccw", () => quotes.setPaid(quoteId, false))
+      : markPaid,
+    duplicate,
+    { ...remove, danger: true },
+  ];
+  return { next, others: all.flatMap((other) => (other && other !== next ? other : [])) };
+}
