@@ -1,4 +1,5 @@
-import { following, isAction, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
+import { unitOf } from "../numbers/units";
+import { isThing, following, isAction, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
 import type { Piece } from "./piece";
 import { type Scene, seamAt } from "./scene";
 import { isPurpose, isTight } from "./seams";
@@ -34,6 +35,7 @@ function openingScore(scene: Scene, piece: Piece): number {
   const seam = seamAt(scene, piece.from);
   const token = tokenAt(scene.tokens, piece.from);
   const { previous } = seam;
+  if (scene.mentions[piece.from] === "inside" && piece.meaning.type === "word") return -4;
   if (previous.singular === "servico" || previous.singular === "material") return 0.3;
   if (/^(que|porque|se|quando)$/.test(previous.key) && !seam.lead && seam.pause === PAUSE.none)
     return -3;
@@ -41,10 +43,13 @@ function openingScore(scene: Scene, piece: Piece): number {
     if (seam.lead || seam.contact) return -0.5;
     if (isPurpose(seam) || /^pel/.test(seam.preposition))
       return isContent(previous) && !seam.link && seam.pause === 0 ? -2.5 : -0.5;
-    return seam.link || seam.pause > PAUSE.none ? -0.5 : -6;
+    const isAbout =
+      piece.meaning.type !== "word" || token.wordClass === "labour" || !isContent(previous);
+    return seam.pause > PAUSE.none || (seam.link && isAbout) ? -0.5 : seam.link ? -3 : -6;
   }
   if (seam.pause > PAUSE.none) return OPEN_AFTER_PAUSE[seam.pause] ?? 0;
   if (seam.link) return 0.4;
+  if (seam.contact && isContent(previous) && previous.wordClass !== "verb") return 0.8;
   if (previous.wordClass === "verb" && !seam.lead && !seam.contact) return -4;
   if (isTight(seam) && previous.wordClass === "number" && isPlural(token)) return -1;
   if (!isTight(seam) || !isContent(previous)) return 0;
@@ -75,6 +80,10 @@ function wordJoinScore(scene: Scene, at: number): number {
     seam.previous.wordClass !== "number"
   )
     score -= token.wordClass === "verb" ? 2.5 : 1.5;
+  const afterUnit = unitOf(seam.previous) && tokenAt(scene.tokens, at - 2).wordClass === "number";
+  if (afterUnit && !isMidList) score -= 1.2;
+  if (scene.mentions[at] === "inside") return Math.max(score, -0.5) + 0.5;
+  if (scene.mentions[at - 1] === "inside" && isThing(token)) score -= 1.5;
   if (
     scene.mentions[at] === "starts" &&
     seam.previous.wordClass !== "number" &&
@@ -88,7 +97,7 @@ function numberJoinScore(scene: Scene, piece: Piece): number {
   const seam = seamAt(scene, piece.from);
   const { type } = piece.meaning;
   let score = NUMBER_ACROSS_PAUSE[seam.pause] ?? 0;
-  if (seam.link) score -= type === "price" ? 1.2 : seam.lead ? 1.5 : 3;
+  if (seam.link && type !== "priceToCome") score -= type === "price" ? 1.2 : seam.lead ? 1.5 : 3;
   if (type === "size") return score - (seam.pause > PAUSE.comma ? 3 : 0);
   if (type !== "quantity") return score;
   // A count goes with the noun after it, which belongs to this line only if the work takes it.
@@ -97,7 +106,21 @@ function numberJoinScore(scene: Scene, piece: Piece): number {
   const isObject = isAction(seam.previous) || (seam.preposition !== "" && !seam.link);
   if (counts && (!isObject || seam.pause > PAUSE.none || seam.lead))
     score -= piece.meaning.unit ? 1.5 : 3;
+  if (counts && seam.contact && seam.previous.wordClass !== "verb") score -= 2;
   return score;
+}
+
+/** "4 unidades instalação" does not start a line as "4 metros de cano" does. */
+function danglingUnit(scene: Scene, { meaning, from, to }: Piece): number {
+  if (
+    meaning.type !== "quantity" ||
+    !meaning.unit ||
+    meaning.noun ||
+    seamAt(scene, from).pause === PAUSE.line
+  )
+    return 0;
+  const next = following(scene.tokens, to);
+  return next.key === "de" ? 0 : isAction(next) || meaning.unit === "un" ? -1.5 : -0.7;
 }
 
 export function boundaryOf(scene: Scene, piece: Piece): Boundary {
@@ -115,7 +138,8 @@ export function boundaryOf(scene: Scene, piece: Piece): Boundary {
   const startsProse = token.wordClass === "talk" || piece.meaning.type === "term";
   return {
     opens:
-      openingScore(scene, piece) -
+      openingScore(scene, piece) +
+      danglingUnit(scene, piece) -
       (isWord && token.wordClass === "term" ? 4 : 0) -
       (isWord && token.wordClass === "vehicle" ? 2 : 0),
     joins,

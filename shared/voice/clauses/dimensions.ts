@@ -7,12 +7,11 @@ import { following, tokenAt } from "../tokens/token";
 
 /** "Três por quatro", "1,20x0,80", "2 metros de largura por 1 e meio de altura". */
 export interface Dimensions {
-  sides: number[];
   text: string;
   to: number;
   cost: number;
-  /** The sides are plausible as metres, so that they may be an area to charge by. */
-  inMetres: boolean;
+  /** In square metres, where there are two sides and they are plausible. */
+  area: number | undefined;
 }
 
 interface Side extends Numeral {
@@ -68,7 +67,10 @@ export function dimensionsAt(speech: Speech, from: number): Dimensions[] {
         text: sides.map(({ text }) => text).join("x"),
         to: (third ?? second).to,
         cost: first.cost + second.cost,
-        inMetres: sides.every(({ value }) => value <= LONGEST_SIDE),
+        area:
+          !third && (small || Math.max(first.value, second.value) <= LONGEST_SIDE)
+            ? area
+            : undefined,
       };
     });
   });

@@ -20,6 +20,9 @@ const PER_UNIT = 1 << 11;
 const LISTED = 1 << 12;
 /** Its unit says enough: "duas diárias". */
 const SELF_NAMED = 1 << 13;
+const AWAITS_NOUN = 1 << 14;
+/** "Vou ver o preço" came after the description, and ends it as a price would. */
+const TO_COME = 1 << 15;
 
 export type State = number;
 export type Move = readonly [state: State, score: number];
@@ -36,11 +39,12 @@ export function closingScore(state: State): number {
     has(state, PRICED),
     has(state, COUNTED),
   ];
+  if (has(state, AWAITS_NOUN)) return -6;
   if (has(state, CORRECTING)) {
     if (priced || counted) return described && priced ? 2 : 1.5;
     return has(state, EXCUSED) && described ? 0 : -2;
   }
-  if (!described) return has(state, EXCUSED) && !priced && !counted ? 0 : -6;
+  if (!described) return has(state, EXCUSED) && !priced && !counted ? -2 : -6;
   if (!priced && has(state, EXCUSED)) return 1.5;
   if (!priced) return (has(state, LISTED) ? -0.2 : -2) + (counted ? 0.4 : 0);
   const rateWithoutCount = has(state, PER_UNIT) && !has(state, SEVERAL);
@@ -63,6 +67,7 @@ export const mayResume = (state: State): boolean =>
 function describe(state: State, boundary: Boundary, isWord: boolean): number {
   if (has(state, SEALED))
     return has(state, DESCRIBED) ? boundary.trails : boundary.followsPrice - 1;
+  if (has(state, TO_COME) && has(state, DESCRIBED)) return boundary.trails;
   if (has(state, DESCRIBED)) return boundary.joins + (has(state, IN_PROSE) ? RESUMING.word : 0);
   if (has(state, PRICED)) return isWord ? boundary.followsPrice : -4;
   if (has(state, COUNTED)) return isWord ? boundary.followsCount : boundary.hangs ? -0.5 : -4;
@@ -71,7 +76,7 @@ function describe(state: State, boundary: Boundary, isWord: boolean): number {
 
 /** The line with one more piece in it, or nothing where it has no room for one. */
 export function extend(state: State, meaning: Meaning, boundary: Boundary): Move | undefined {
-  const next = state & ~IN_PROSE;
+  const next = state & ~(IN_PROSE | AWAITS_NOUN);
   const started = has(state, DESCRIBED | COUNTED | PRICED);
   const joining = (started ? boundary.joins : 0) + (has(state, IN_PROSE) ? RESUMING.number : 0);
   const sealing = has(state, DESCRIBED | SELF_NAMED) ? SEALED : 0;
@@ -79,13 +84,21 @@ export function extend(state: State, meaning: Meaning, boundary: Boundary): Move
     case "word":
       return [next | DESCRIBED | (meaning.listed ? LISTED : 0), describe(state, boundary, true)];
     case "size":
-      return [next | DESCRIBED, describe(state, boundary, false)];
+      // "E uma de 12 mil" repeats the line before, which may well be on the list.
+      return [
+        next | DESCRIBED | (has(state, DESCRIBED) ? 0 : LISTED),
+        describe(state, boundary, false),
+      ];
     case "quantity": {
       if (has(state, COUNTED)) return undefined;
       const late = has(state, SEALED) ? (has(state, PER_UNIT) ? -0.5 : -2) : 0;
       const score = has(state, PRICED) && !has(state, DESCRIBED) ? boundary.followsPrice : joining;
       return [
-        next | COUNTED | (meaning.value === 1 ? 0 : SEVERAL) | (meaning.noun ? SELF_NAMED : 0),
+        next |
+          COUNTED |
+          (meaning.value === 1 ? 0 : SEVERAL) |
+          (meaning.noun ? SELF_NAMED : 0) |
+          (meaning.awaitsNoun ? AWAITS_NOUN : 0),
         score + late,
       ];
     }
@@ -103,9 +116,14 @@ export function extend(state: State, meaning: Meaning, boundary: Boundary): Move
         : undefined;
     }
     case "free":
-      return [next | PRICED | BASED | sealing, joining - (has(state, PRICED) ? 2.5 : 0)];
+      return [
+        next | PRICED | BASED | sealing,
+        started ? joining - (has(state, PRICED) ? 2.5 : 0) : -1,
+      ];
     case "priceToCome":
-      return has(state, PRICED) ? undefined : [next | EXCUSED, joining];
+      return has(state, PRICED)
+        ? undefined
+        : [next | EXCUSED | (sealing ? TO_COME : 0), started ? joining : -1.5];
     default:
       return undefined;
   }

@@ -1,5 +1,5 @@
 import type { WordClass } from "../tokens/lexicon";
-import { isGlue, tokenAt } from "../tokens/token";
+import { isAction, isGlue, tokenAt } from "../tokens/token";
 import { phrasePiecesAt } from "./phrase-pieces";
 import { type Piece, pieceOf } from "./piece";
 import { basesAt, pricesAt } from "./price-pieces";
@@ -16,9 +16,9 @@ const WORD_FIT: Partial<Record<WordClass, [line: number, prose: number]>> = {
   supply: [0.4, -0.6],
   fixture: [0.3, -0.5],
   term: [-1, 0.2],
-  talk: [-5, 0.3],
 };
 const OTHER_WORD_FIT = [0, -0.3] as const;
+const TALK_IN_PROSE = 0.3;
 const NUMBER_IN_PROSE = -2.5;
 const MONEY_IN_PROSE = -2;
 
@@ -38,9 +38,16 @@ function wordsAt(scene: Scene, from: number): Piece[] {
   }
   if (isGlue(token)) return [pieceOf(from, to, 0, { type: "skip" })];
 
+  if (token.wordClass === "talk")
+    return [pieceOf(from, to, TALK_IN_PROSE, { type: "prose", money: false })];
+
+  const mention = scene.mentions[from];
   const [inLine, inProse] = WORD_FIT[token.wordClass] ?? OTHER_WORD_FIT;
   return [
-    pieceOf(from, to, inLine, { type: "word", listed: scene.mentions[from] !== undefined }),
+    pieceOf(from, to, inLine, {
+      type: "word",
+      listed: mention === "starts" || (mention === "known" && !isAction(token)),
+    }),
     pieceOf(from, to, inProse, { type: "prose", money: false }),
   ];
 }

@@ -125,7 +125,7 @@ const book = phraseBook<Reader>([
   [phrases.DISCOUNTS.closeAt, discount("closeAt", 5)],
   [phrases.OFFERS, discount("closeAt", 1.5)],
   [phrases.SUMS, sum(2)],
-  [phrases.BARE_SUMS, sum(-1)],
+  [phrases.BARE_SUMS, sum(0)],
   [phrases.VALIDITY, validity],
   [["# dias|dia|semana|semanas|mês|meses de validade"], validityAfter],
 ]);

@@ -21,6 +21,15 @@ export interface Quantity {
   unit?: Unit;
   /** The unit's word, where the description may need it: "8 pontos de tomada". */
   noun?: string;
+  /** It counts the word after it, so the line cannot end here. */
+  awaitsNoun?: boolean;
+}
+
+export interface Size {
+  type: "size";
+  text: string;
+  /** What it measures, in case the price turns out to be by that unit. */
+  measure?: { value: number; unit: Unit };
 }
 
 export interface Price {
@@ -45,7 +54,7 @@ export type Meaning =
   | PriceBasis
   | { type: "skip" }
   | { type: "word"; listed: boolean }
-  | { type: "size"; text: string }
+  | Size
   | { type: "free" }
   | { type: "priceToCome" }
   | { type: "heading"; heading: Heading }

@@ -35,8 +35,11 @@ function scoreUnmarked(scene: Scene, from: number, amount: Amount, prefixed: boo
     (amount.value < 1 && !last.digits)
   )
     score -= 4;
-  if (!prefixed && whole && amount.value < 10) score -= amount.value < 3 ? 4 : 2;
+  if (!prefixed && whole && amount.value < 10) score -= amount.value < 3 ? 4.5 : 3;
+  if (!prefixed && whole && amount.value <= 20 && isContent(next) && next.wordClass !== "term")
+    score -= 0.5;
   if (/,\d\d$/.test(last.text)) score += 1;
+  if (tokenAt(tokens, from).key === "por" && amount.value < 10) score -= 3;
   if (prefixed) return score;
   if (amount.value > 20_000) score -= 1;
   if (/^d[eoa]$/.test(seam.preposition) && !seam.lead) score -= 1;

@@ -34,8 +34,13 @@ function withUnit(scene: Scene, from: number, numeral: Numeral): Piece[] {
   const isTime = word.singular === "dia" || unit === "mês";
   const disagrees =
     numeral.value >= 2 && word.key === word.singular && word.key.length > 3 && unit !== "mês";
-  const score = (isTime ? 1 : 3) - (disagrees ? 2.5 : 0) - (numeral.value > 5_000 ? 3 : 0);
-  const pieces = [quantity(from, { ...numeral, to }, score, rest)];
+  const isSpan = isTime && /^(faz|ha|em|uns|ate)$/.test(tokenAt(tokens, from - 1).key);
+  const score =
+    (isSpan ? -2 : isTime ? 1 : 3) - (disagrees ? 2.5 : 0) - (numeral.value > 5_000 ? 3 : 0);
+  const pieces =
+    following(tokens, to).glued && following(tokens, to).digits
+      ? []
+      : [quantity(from, { ...numeral, to }, score, rest)];
 
   if (andAHalf(tokens, to)) {
     const startsAnother = unitAt(tokens, to + 2) ?? collectives.get(following(tokens, to + 2).key);
@@ -61,14 +66,25 @@ function bare(scene: Scene, from: number, numeral: Numeral): Piece[] {
   const collective = collectives.get(next.key);
   if (collective) return [quantity(from, { ...numeral, value: value * collective, to: to + 1 }, 4)];
   if (value === 0 || (next.glued && next.key !== "x")) return [];
-  if (next.key === "x") return [quantity(from, { ...numeral, to: to + (next.glued ? 1 : 0) }, 0)];
+  if (next.key === "x")
+    return [
+      quantity(
+        from,
+        { ...numeral, to: to + (next.glued ? 1 : 0) },
+        isContent(following(tokens, to + 1)) && following(tokens, to + 1).wordClass !== "term"
+          ? 2.5
+          : 0,
+      ),
+    ];
 
   const announced = announcers.has(tokenAt(tokens, from - 1).key);
   const isArticle = value === 1 && !tokenAt(tokens, from).digits;
   let score = -2.5;
   if (unitAt(tokens, to) && next.key) score = -3;
-  else if (isPlural(next) && value >= 2) score = sizeUnitAt(scene, to) ? -1 : 2;
-  else if (isContent(next)) score = value === 1 ? 1 : value <= 12 && !isAction(next) ? -0.7 : -2;
+  else if (isPlural(next) && value >= 2)
+    score = sizeUnitAt(scene, to) && next.wordClass === "unknown" ? -1 : 2;
+  else if (isContent(next))
+    score = value === 1 ? 1 : value <= 20 && next.wordClass !== "verb" ? 0 : -2;
   else if (isArticle) score = next.key === "de" ? 0 : -1.5;
   else if (next.key === "de" && value <= 12) score = -1;
   else if (announced) score = 1.5;
@@ -77,7 +93,7 @@ function bare(scene: Scene, from: number, numeral: Numeral): Piece[] {
   if (seamAt(scene, from).preposition === "de" && !isAction(seamAt(scene, from).previous))
     score -= 1;
 
-  const pieces = [quantity(from, numeral, score)];
+  const pieces = [quantity(from, numeral, score, { awaitsNoun: isContent(next) })];
   const counts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));
   if (counts && !isAction(seamAt(scene, from).previous))
     pieces.push(quantity(from, { ...numeral, to: to + 1 }, score + 0.2));
@@ -94,10 +110,8 @@ export function quantitiesAt(scene: Scene, from: number): Piece[] {
     ...withUnit(scene, from, numeral),
     ...bare(scene, from, numeral),
   ]);
-  for (const { sides, to, cost, inMetres } of dimensionsAt(scene, from)) {
-    const value = sides.reduce((area, side) => area * side, 1);
-    if (inMetres && sides.length === 2)
-      pieces.push(quantity(from, { value, to, cost }, 3.5, { unit: "m²" }));
+  for (const { area, to, cost } of dimensionsAt(scene, from)) {
+    if (area) pieces.push(quantity(from, { value: area, to, cost }, 3.2, { unit: "m²" }));
   }
   return pieces;
 }

@@ -134,7 +134,7 @@ class Search {
         return this.offer(named, piece, true, state, score);
       }
       case "deal":
-        return this.offer(closeAll(paths, grammar.closingScore), piece, true, 0, score);
+        return this.offer(closeAll(paths, grammar.closingScore), piece, true, IN_PROSE, score);
       case "cue": {
         const state =
           IN_LINE |

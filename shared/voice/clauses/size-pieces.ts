@@ -12,7 +12,7 @@ import {
 } from "../vocabulary/measures";
 import { DENOMINATORS } from "../vocabulary/numbers";
 import { dimensionsAt, printNumber } from "./dimensions";
-import { type Piece, pieceOf } from "./piece";
+import { type Piece, pieceOf, type Size } from "./piece";
 import { type Scene, seamAt } from "./scene";
 
 const sizeUnits = spreadWords(SIZE_UNITS);
@@ -52,7 +52,9 @@ function printSize({ tokens }: Scene, from: number, { value, to }: Numeral): str
 export function isUsualSize({ tokens }: Scene, from: number, value: number): boolean {
   for (let at = from - 1; at >= from - NAME_REACH; at--) {
     const token = tokenAt(tokens, at);
-    if (token.wordClass === "number" || tokenAt(tokens, at + 1).pause > PAUSE.comma) return false;
+    const isEngine = /^[12][.,]\d$/.test(token.text) || value >= 1_960;
+    if ((token.wordClass === "number" && !isEngine) || tokenAt(tokens, at + 1).pause > PAUSE.comma)
+      return false;
     if (usualSizes.get(token.singular)?.includes(value)) return true;
     if (token.wordClass === "vehicle")
       return (
@@ -70,8 +72,8 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
   const seam = seamAt(scene, from);
   const next = following(tokens, to);
   const text = printSize(scene, from, numeral);
-  const size = (end: number, score: number, printed: string) =>
-    pieceOf(from, end, score - cost, { type: "size", text: printed });
+  const size = (end: number, score: number, printed: string, measure?: Size["measure"]) =>
+    pieceOf(from, end, score - cost, { type: "size", text: printed, measure });
 
   const usual = isUsualSize(scene, from, value);
   const hangs =
@@ -86,16 +88,28 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
       next.key.length > 2 &&
       !/^(tera|giga|mega|kva|kwp)$/.test(next.key);
     const joined = /^["°]$/.test(sizeUnit) || (next.glued && next.key === "d");
-    if (!disagrees) pieces.push(size(to + 1, 3, `${text}${joined ? "" : " "}${sizeUnit}`));
+    if (!disagrees)
+      pieces.push(size(to + 1, seam.link ? 0.5 : 3, `${text}${joined ? "" : " "}${sizeUnit}`));
   }
   const unit = next.key ? unitAt(tokens, to) : undefined;
   if (unit && MEASURING_UNITS.includes(unit)) {
-    const score = usual ? 3.2 : hangs ? 2.8 : 1.5;
+    const isShortLength =
+      unit === "m" && value < 3 && !Number.isInteger(value) && seam.previous.wordClass !== "work";
+    const score = usual
+      ? 3.2
+      : hangs
+        ? 2.8
+        : isShortLength
+          ? 2.2
+          : unit === "m" || unit === "L" || unit === "kg"
+            ? 1.5
+            : 0;
     pieces.push(
       size(
         to + 1,
         score,
         `${text} ${next.key === "ml" ? "ml" : next.key.length > 3 && unit === "L" ? next.text : unit}`,
+        { value, unit },
       ),
     );
   }
@@ -146,14 +160,39 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
   return [...pieces, size(to, score, text)];
 }
 
+/** "Pneu 175 70 14", "pneu 175/70 R14", "pneu 90/90-18". */
+function tyreAt(scene: Scene, from: number): Piece[] {
+  const { tokens, numerals } = scene;
+  if (
+    !tokens.slice(Math.max(0, from - NAME_REACH), from).some(({ singular }) => singular === "pneu")
+  )
+    return [];
+  const numberAt = (at: number, least: number, most: number) =>
+    numerals[at + (/^(\/|barra|por|r|aro)$/.test(tokenAt(tokens, at).key) ? 1 : 0)]?.find(
+      ({ value }) => value >= least && value <= most,
+    );
+  const width = numberAt(from, 60, 335);
+  const profile = width && numberAt(width.to, 30, 100);
+  if (!width || !profile) return [];
+  const rim = numberAt(profile.to, 10, 22);
+  const text = `${width.value}/${profile.value}${rim ? `-${rim.value}` : ""}`;
+  const isWritten = tokenAt(tokens, width.to).key === "/";
+  return [pieceOf(from, (rim ?? profile).to, rim ? 6 : isWritten ? 3 : 0, { type: "size", text })];
+}
+
 /** The readings of a number as part of a description: "fio 2,5", "split 9 mil", "Gol 2012". */
 export function sizesAt(scene: Scene, from: number): Piece[] {
-  const dimensions = dimensionsAt(scene, from).map(({ text, to, cost }) => {
+  const dimensions = dimensionsAt(scene, from).map(({ text, to, cost, area }) => {
     const written = tokenAt(scene.tokens, to - 1).glued;
-    return pieceOf(from, to, (written ? 3.2 : 2.2) - cost, { type: "size", text });
+    return pieceOf(from, to, (written ? 2.8 : 2.5) - cost, {
+      type: "size",
+      text,
+      measure: area ? { value: area, unit: "m²" } : undefined,
+    });
   });
   return [
     ...dimensions,
+    ...tyreAt(scene, from),
     ...(scene.numerals[from] ?? []).flatMap((numeral) => sizesOf(scene, from, numeral)),
   ];
 }

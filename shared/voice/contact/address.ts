@@ -15,7 +15,7 @@ import {
 import { ADDRESS_CUES, ADDRESS_PARTS, PHONE_CUES, STREETS } from "../vocabulary/names";
 import { HEADINGS } from "../vocabulary/phrases";
 import type { Found } from "./phone";
-import { isParticle, printName } from "./proper-names";
+import { isFirstName, isParticle, printName } from "./proper-names";
 
 const streets = keySet(STREETS);
 const parts = keySet(ADDRESS_PARTS);
@@ -41,7 +41,10 @@ function endOfName({ tokens, numerals }: Speech, from: number): number {
     .slice(from, from + 3)
     .some((token) => token.capitalised && token.key !== "r$");
   for (let at = to; at < from + LONGEST_NAME + 2; at++) {
-    const token = at === from ? tokenAt(tokens, at) : following(tokens, at);
+    const token =
+      at === from && tokenAt(tokens, at).pause < PAUSE.stop
+        ? tokenAt(tokens, at)
+        : following(tokens, at);
     if (isParticle(token)) continue;
     if (keywords.has(token.key) || (at > from && parts.has(token.key) && !token.capitalised)) break;
     const isFirst = to === from;
@@ -80,9 +83,10 @@ function partAt(speech: Speech, from: number): { text: string; to: number } | un
   if (word.pause > PAUSE.comma) return undefined;
   const isNamed =
     districts.has(word.key) ||
-    (word.capitalised && word.wordClass === "unknown" && (word.pause > 0 || at > from));
+    (word.capitalised && word.wordClass === "unknown" && (at > from || !isFirstName(word)));
   if (isNamed) {
-    const to = Math.max(at + 1, endOfName(speech, at + 1));
+    const goesOn = districts.has(word.key) || following(tokens, at + 1).capitalised;
+    const to = goesOn ? endOfName(speech, at + 1) : at + 1;
     if (to > at + 1 || word.capitalised) return { text: printName(tokens.slice(at, to)), to };
   }
   if (!parts.has(word.key)) return undefined;

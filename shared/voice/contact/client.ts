@@ -2,14 +2,20 @@ import { type ClientBook, inOneName, isSavedWord } from "../knowledge/clients";
 import type { Speech } from "../numbers/speech";
 import { keySet, spreadWords } from "../tokens/keys";
 import { phraseBook, phrasesAt } from "../tokens/patterns";
-import { following, isContent, PAUSE, type Range, type Token, tokenAt } from "../tokens/token";
-import { BUSINESSES, FIRST_NAMES, NAME_CUES, SURNAMES, TITLES } from "../vocabulary/names";
+import {
+  following,
+  isAction,
+  isContent,
+  PAUSE,
+  type Range,
+  type Token,
+  tokenAt,
+} from "../tokens/token";
+import { BUSINESSES, NAME_CUES, SELF_CUES, TITLES } from "../vocabulary/names";
 import { CORRECTIONS } from "../vocabulary/phrases";
 import type { Found } from "./phone";
-import { isParticle, printName } from "./proper-names";
+import { isFirstName, isParticle, isSurname, printName } from "./proper-names";
 
-const firstNames = keySet(FIRST_NAMES);
-const surnames = keySet(SURNAMES);
 const businesses = keySet(BUSINESSES);
 const titles = spreadWords(TITLES);
 
@@ -26,6 +32,7 @@ const WEIGHT = {
   capitalisedStranger: 3,
   opening: 1,
   ownLine: 1.5,
+  beforeDetails: 2,
   commonWord: -3,
   enough: 4,
 };
@@ -36,6 +43,7 @@ const cues = phraseBook([
   [NAME_CUES.likely, WEIGHT.likelyCue],
   [NAME_CUES.possible, WEIGHT.possibleCue],
 ]);
+const selfCues = phraseBook([[SELF_CUES, true]]);
 const corrections = phraseBook([[[...CORRECTIONS, "não"], true]]);
 
 interface Candidate extends Found<string> {
@@ -49,7 +57,7 @@ interface Scene {
   taken: readonly boolean[];
 }
 
-const isPersonal = (token: Token) => firstNames.has(token.key) || surnames.has(token.key);
+const isPersonal = (token: Token) => isFirstName(token) || isSurname(token);
 const isWordy = (token: Token) => token.wordClass !== "symbol" && !token.digits;
 
 /** Whether a name that starts with `first` goes on with `token`. */
@@ -68,7 +76,7 @@ function continuesName(
     isBusiness &&
     !first.capitalised &&
     afterParticle &&
-    (token.capitalised || firstNames.has(token.key))
+    (token.capitalised || isFirstName(token))
   )
     return false;
   if (token.capitalised) {
@@ -76,7 +84,7 @@ function continuesName(
     return isPersonal(token) || (token.wordClass === "unknown" && !/\d/.test(token.key));
   }
   if (isBusiness) return token.wordClass === "unknown" || token.wordClass === "term";
-  if (first.capitalised) return token.wordClass === "unknown" && surnames.has(token.key);
+  if (first.capitalised) return token.wordClass === "unknown" && isSurname(token);
   return isPersonal(token) && (token.wordClass === "unknown" || afterParticle);
 }
 
@@ -89,7 +97,16 @@ function endOfName(scene: Scene, from: number): number {
     const joins = isParticle(next) || (next.key === "e" && businesses.has(first.key));
     const at = to + (joins ? 1 : 0);
     const token = following(tokens, at);
-    if (scene.taken[at] || !continuesName(scene, first, token, joins)) break;
+    const after = tokenAt(tokens, at + 1);
+    // With no capitals to go by, an unknown word between a name and the work is a surname.
+    const isLastWord = after.pause > PAUSE.none || isAction(after) || scene.taken[at + 1] === true;
+    const fitsAsSurname =
+      !first.capitalised &&
+      !joins &&
+      at === from + 1 &&
+      token.wordClass === "unknown" &&
+      isLastWord;
+    if (scene.taken[at] || !(fitsAsSurname || continuesName(scene, first, token, joins))) break;
     const inCapitals = tokenAt(tokens, to - 1).capitalised && to > from + 1;
     if (inCapitals && !token.capitalised && businesses.has(first.key)) break;
     to = at + 1;
@@ -97,7 +114,7 @@ function endOfName(scene: Scene, from: number): number {
   return to;
 }
 
-function scoreName({ speech, book }: Scene, name: Range): number {
+function scoreName({ speech, book, taken }: Scene, name: Range): number {
   const { tokens } = speech;
   const first = tokenAt(tokens, name.from);
   const second = name.to > name.from + 1 ? tokenAt(tokens, name.to - 1) : undefined;
@@ -106,8 +123,7 @@ function scoreName({ speech, book }: Scene, name: Range): number {
   let score = 0;
   if (businesses.has(first.key) && second)
     score += WEIGHT.business + (second.capitalised ? WEIGHT.capital : 0);
-  else if (firstNames.has(first.key))
-    score += isCommon && !first.capitalised ? 0 : WEIGHT.firstName;
+  else if (isFirstName(first)) score += isCommon && !first.capitalised ? 0 : WEIGHT.firstName;
   else if (isCommon) score += WEIGHT.commonWord;
   else if (second && isPersonal(second)) score += WEIGHT.capital;
   if (first.capitalised && !opensSentence)
@@ -118,6 +134,8 @@ function scoreName({ speech, book }: Scene, name: Range): number {
   if (isSaved) score += WEIGHT.saved;
   if (opensSentence && first.capitalised && tokenAt(tokens, name.to).pause > PAUSE.none)
     score += WEIGHT.ownLine;
+  if (taken[name.to] && !isCommon) score += WEIGHT.beforeDetails;
+  if (name.from === 0 && !isCommon && first.capitalised) score += WEIGHT.ownLine;
   return score;
 }
 
@@ -201,4 +219,18 @@ export function findClient(
       mentions.push({ from: Math.min(correction ?? other.from, other.from), to: other.to });
   }
   return { name: { value: best.value, ...best.name }, mentions };
+}
+
+/** "Aqui é o Deivid montador": the speaker's own name, which is neither the client nor a line. */
+export function findSpeaker(speech: Speech): Range | undefined {
+  const { tokens } = speech;
+  for (let from = 0; from < tokens.length; from++) {
+    const cue = phrasesAt(speech, selfCues, from)[0];
+    const name = cue && following(tokens, cue.to);
+    if (!name || name.wordClass !== "unknown" || !(name.capitalised || isFirstName(name))) continue;
+    let to = cue.to + 1;
+    while (to < cue.to + 3 && /^(unknown|labour)$/.test(following(tokens, to).wordClass)) to++;
+    return { from, to };
+  }
+  return undefined;
 }

@@ -2,7 +2,7 @@ import type { ClientBook } from "../knowledge/clients";
 import type { Speech } from "../numbers/speech";
 import type { Range } from "../tokens/token";
 import { findAddress } from "./address";
-import { findClient } from "./client";
+import { findClient, findSpeaker } from "./client";
 import { findPhone, type Found } from "./phone";
 
 export interface Contact {
@@ -22,6 +22,7 @@ export function findContact(speech: Speech, book: ClientBook): Contact {
   take(phone);
   const address = findAddress(speech);
   take(address);
+  take(findSpeaker(speech));
   const client = findClient(speech, book, taken);
   client?.mentions.forEach(take);
   return { name: client?.name, phone, address, taken };

@@ -1,4 +1,12 @@
+import { keySet } from "../tokens/keys";
 import type { Token } from "../tokens/token";
+import { FIRST_NAMES, SURNAMES } from "../vocabulary/names";
+
+const firstNames = keySet(FIRST_NAMES);
+const surnames = keySet(SURNAMES);
+
+export const isFirstName = (token: Token): boolean => firstNames.has(token.key);
+export const isSurname = (token: Token): boolean => surnames.has(token.key);
 
 /** The "de" of "Maria de Lourdes". */
 export const isParticle = (token: Token): boolean => /^d[aeo]s?$/.test(token.key);

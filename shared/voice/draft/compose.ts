@@ -34,7 +34,14 @@ function isMeant(
   inProse: boolean,
 ): boolean {
   if (!line.description) return false;
-  if (line.unitPrice !== null || entry.priceToCome || entry.announced) return true;
+  if (entry.cents !== undefined || entry.priceToCome || entry.announced) return true;
+  if (line.unitPrice !== null)
+    return (
+      !inProse ||
+      entry.quantity !== undefined ||
+      entry.terms.actions.length > 0 ||
+      entry.terms.nouns.length > 1
+    );
   const [head] = entry.words;
   const namesWork =
     head !== undefined && (isAction(head) || isThing(head) || head.wordClass === "labour");

@@ -4,7 +4,7 @@ import type { Scene } from "../clauses/scene";
 import { capitalise } from "../contact/proper-names";
 import { keySet } from "../tokens/keys";
 import { spellingOf } from "../tokens/lexicon";
-import { isAction, PAUSE, type Token, tokenAt } from "../tokens/token";
+import { isAction, isThing, PAUSE, type Token, tokenAt } from "../tokens/token";
 import { NAMING_UNITS } from "../vocabulary/measures";
 
 const ACRONYMS = keySet(
@@ -106,10 +106,30 @@ function namesThing(scene: Scene, { wording, quantity }: Statement): boolean {
   );
 }
 
+/** "A sala tem 5 por 4 de forro" is a line for the ceiling: the room only gave the measure. */
+export function withoutSetting(
+  { tokens, seams }: Scene,
+  { wording, quantity }: Statement,
+): Piece[] {
+  const at = wording.findIndex(({ meaning }) => meaning === quantity);
+  const measure = wording[at];
+  if (!measure || !seams[measure.from]?.lead) return wording;
+  const wordsOf = (pieces: Piece[]) =>
+    pieces
+      .filter(({ meaning }) => meaning.type === "word")
+      .map(({ from }) => tokenAt(tokens, from));
+  const namesOwnThing = wordsOf(wording.slice(at + 1)).some(
+    (word) => word.wordClass === "work" || isThing(word),
+  );
+  return namesOwnThing && !wordsOf(wording.slice(0, at)).some(isAction)
+    ? wording.slice(at)
+    : wording;
+}
+
 /** A line's own words, fit to print: "Fio 2,5 mm". Empty where none were said. */
 export function describe(scene: Scene, statement: Statement): string {
   const keepsNoun = namesThing(scene, statement);
-  const pieces = statement.wording.map((piece): Piece => {
+  const pieces = withoutSetting(scene, statement).map((piece): Piece => {
     const { meaning } = piece;
     return meaning.type === "quantity" && keepsNoun
       ? { ...piece, meaning: { type: "size", text: meaning.noun?.toLowerCase() ?? "" } }

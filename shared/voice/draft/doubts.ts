@@ -25,7 +25,11 @@ export function lineDoubts(scene: Scene, added: readonly PricedLine[]): Doubt[] 
       return [{ type: "eachOrTotal", span, line, ...spoken, ...eachOrTotal }];
     }
     const readings = [valuesOf(values), ...alternatives];
-    return readings.length > 1 ? [{ type: "lineReading", span, line, readings }] : [];
+    if (readings.length > 1) return [{ type: "lineReading", span, line, readings }];
+    // "Placa nova 420 ou recondicionada 260": the client is to choose, and both are added up.
+    return line > 0 && scene.tokens[entry.from - 1]?.key === "ou"
+      ? [{ type: "unclear", span }]
+      : [];
   });
 }
 

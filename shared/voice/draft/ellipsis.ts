@@ -8,6 +8,10 @@ const WORKED_ON = keySet(
   "porta janela grade portão parede teto muro cadeira poltrona tapete colchão sofá cortina",
 );
 
+const TENDING = termsOf(
+  "limpar pintar montar desmontar impermeabilizar faxina podar envernizar",
+).actions;
+
 const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
 
 function reword(entry: Entry, description: string, from: Entry): void {
@@ -33,7 +37,14 @@ export function completeFrom(scene: Scene, entry: Entry, before: Entry): void {
   const isSold =
     before.terms.nouns.includes(head.singular) ||
     scene.tokens.slice(entry.from, entry.to).some((token) => token.wordClass === "lead");
-  if (!isWorkedOn || isSold || before.kind !== "service") return;
+  if (before.kind !== "service" || entry.kind === "labour") return;
+  // Whoever cleans, paints or assembles things does not sell them.
+  const isTended =
+    before.terms.actions.some((action) => TENDING.includes(action)) ||
+    (before.terms.actions.length === 0 && before.words.length > 0 && before.tended);
+  const isGoods = !isWorkedOn && !entry.words.some((word) => word.wordClass === "place");
+  if (isTended && !isGoods && !entry.unit) Object.assign(entry, { kind: "service", tended: true });
+  if (!isWorkedOn || isSold) return;
   if (WORKED_ON.has(head.singular)) entry.kind = "service";
   if (verb?.wordClass === "verb" && seam?.article && !entry.unit)
     reword(entry, `${before.description.split(" ")[0]} ${lowerFirst(entry.description)}`, before);

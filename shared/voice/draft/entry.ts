@@ -1,11 +1,11 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
-import type { Basis } from "../clauses/piece";
+import type { Basis, Quantity } from "../clauses/piece";
 import type { Scene } from "../clauses/scene";
 import { type Terms, termsOf } from "../knowledge/terms";
 import { type Range, type Token, tokenAt } from "../tokens/token";
 import type { OpenLine } from "../types";
-import { describe } from "./description";
+import { describe, withoutSetting } from "./description";
 import { kindOf } from "./kind";
 
 /** A line as it was said, which later words may still correct. */
@@ -25,6 +25,8 @@ export interface Entry extends Range {
   /** Its place among the editor's lines, if it was there before this dictation. */
   openIndex?: number;
   removed?: boolean;
+  /** It names only a thing, and takes the work from the line before. */
+  tended?: boolean;
 }
 
 /** The unit of the price tells which metres were meant: "40 metros a 20 o metro quadrado". */
@@ -34,10 +36,29 @@ function unitOf({ quantity, basis }: Statement): string | undefined {
   return counted ?? (priced === "un" ? undefined : priced);
 }
 
-export function entryOf(scene: Scene, statement: Statement): Entry {
+/** "Duas grades de 2 por 1 a 300 o metro quadrado" is 4 m²: the size was a measure after all. */
+function chargedByMeasure(statement: Statement): Statement {
+  const { quantity, basis, wording } = statement;
+  if (!basis?.unit || quantity?.unit) return statement;
+  const fits = (unit: string) => unit === basis.unit || (unit === "m²" && basis.unit === "m");
+  const size = wording.findLast(
+    ({ meaning }) => meaning.type === "size" && meaning.measure && fits(meaning.measure.unit),
+  );
+  if (size?.meaning.type !== "size" || !size.meaning.measure) return statement;
+  const { value, unit } = size.meaning.measure;
+  const measured: Quantity = { type: "quantity", value: value * (quantity?.value ?? 1), unit };
+  return {
+    ...statement,
+    quantity: measured,
+    wording: wording.map((piece) => (piece === size ? { ...piece, meaning: measured } : piece)),
+  };
+}
+
+export function entryOf(scene: Scene, said: Statement): Entry {
+  const statement = chargedByMeasure(said);
   const { from, to, quantity, price, basis, wording } = statement;
   const description = describe(scene, statement);
-  const words = wording
+  const words = withoutSetting(scene, statement)
     .filter(({ meaning }) => meaning.type === "word")
     .map((piece) => tokenAt(scene.tokens, piece.from));
   const unit = unitOf(statement);

@@ -24,12 +24,16 @@ export function kindOf(
   if (words.some((word, at) => word.wordClass === "verb" && at === words.length - 1))
     return "service";
   if (heading?.name === "material") return "material";
-  if (byTime || unit === "m²" || unit === "mês" || head.wordClass === "place") return "service";
-  if (head.wordClass === "supply") return "material";
+  const isLaid = isAmong(["m", "m²"], unit) && /^(gesso|massa|drywall)$/.test(head.singular);
+  if (head.wordClass === "supply" && !isLaid) return "material";
+  if (isLaid || byTime || unit === "m²" || unit === "mês" || head.wordClass === "place")
+    return "service";
   if (
     heading ||
     words.some(isAction) ||
-    /^(parede|teto|muro|piso|forro|telhado|laje|rampa)$/.test(head.singular)
+    /^(parede|teto|muro|piso|forro|telhado|laje|rampa|base|alicerce|escada|pilar|viga)$/.test(
+      head.singular,
+    )
   )
     return "service";
   return "material";

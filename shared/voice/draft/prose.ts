@@ -98,7 +98,7 @@ export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] 
 }
 
 /** Whether some words say anything, or are only "não", "que" and the like. */
-export function saysSomething({ tokens }: Scene, { from, to }: Range): boolean {
+export function saysSomething({ tokens, taken }: Scene, { from, to }: Range): boolean {
   const said = tokens.slice(from, to).filter((token) => !isGlue(token));
   return (
     said.length > 2 ||

@@ -1,5 +1,5 @@
 import { keySet } from "../tokens/keys";
-import { following, isPlural, type Token, tokenAt } from "../tokens/token";
+import { following, isContent, isPlural, type Token, tokenAt } from "../tokens/token";
 import { CURRENCY_SIGNS, CURRENCY_WORDS, THOUSAND_SLANG } from "../vocabulary/numbers";
 import type { Numeral } from "./cardinals";
 import { andAHalf, byLikelihood } from "./numerals";
@@ -38,7 +38,12 @@ function withTail(tokens: readonly Token[], numerals: NumeralsAt, head: Amount, 
     const base = { to, cost: head.cost + cost, marked: head.marked };
     if (tail < 100 && isCents(following(tokens, to))) {
       readings.push({ ...base, value: head.value + tail / 100, to: to + 1, marked: true });
-    } else if (!joined || tokenAt(tokens, head.to).key === "com") {
+    } else if (
+      !joined ||
+      (tokenAt(tokens, head.to).key === "com" &&
+        (tail >= 100 ||
+          (isContent(following(tokens, to)) && following(tokens, to).wordClass !== "term")))
+    ) {
       continue;
     } else if (tail >= 100 && unit === 1_000) {
       readings.push({ ...base, value: head.value + tail });

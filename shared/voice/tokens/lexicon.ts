@@ -62,15 +62,17 @@ const NOUN_CLASSES = new Set<WordClass>([
 function classByEnding(singular: string): WordClass {
   if (singular.length < 5 || notWork.has(singular) || notTalk.has(singular)) return "unknown";
   if (/[aei]r$/.test(singular)) return "verb";
+  if (singular.length > 7 && singular.endsWith("mente")) return "filler";
   if (/(cao|mento|agem)$/.test(singular)) return "work";
   return /(ou|iu|[aei]ndo|[aei]ram|ava|ei|amos|emos)$/.test(singular) ? "talk" : "unknown";
 }
 
-export function classOf(key: string, singular: string): WordClass {
+export function classOf(key: string, singular: string, isName = false): WordClass {
   const listed = classes.get(key);
   if (listed) return listed;
   const asNoun = classes.get(singular);
-  return asNoun && NOUN_CLASSES.has(asNoun) ? asNoun : classByEnding(singular);
+  if (asNoun && NOUN_CLASSES.has(asNoun)) return asNoun;
+  return isName ? "unknown" : classByEnding(singular);
 }
 
 /** A listed word with its accents, for text that was typed without them. */

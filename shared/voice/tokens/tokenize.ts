@@ -9,7 +9,7 @@ const TOKEN = new RegExp(
     /\d{1,2}w-?\d{2}(?!\d)/, // An oil grade.
     /\d+(?:[.,]\d+)*/,
     /(?<=\d)h(?=\d)|x(?=\d)|(?<=\d)m[23²³]?(?=x\d)/,
-    /m[./]o(?!\p{L})|[pcs]\/|n[º°]/u,
+    /m[./]o(?!\p{L})|m\. ?(?:de )?obra|[pcs]\/|n[º°]/u,
     /\p{L}[\p{L}\p{M}\d²³]*(?:['’-]\p{L}[\p{L}\p{M}]*)*/u,
     /[%/+=×"”°½¼¾&]|(?<=\d):(?=\d)/,
   ]
@@ -19,9 +19,11 @@ const TOKEN = new RegExp(
 );
 const LIST_NUMBER = /(?<=^|\n)[ \t]*\d{1,2}(?:\)|[.º°](?=\s)|\s?[-–](?=\s*\p{L}))/gu;
 const LETTER = /^\p{L}/u;
+const CAPITALISED = /^\p{Lu}(?:$|.*\p{Ll})/u;
 const SYMBOL_KEYS: Record<string, string> = { "×": "x", "”": '"', "&": "e" };
 
 const abbreviations = new Map(Object.entries(ABBREVIATIONS).map(([short, full]) => [short, full]));
+const lightVerbs = keySet("fazer botar colocar");
 const dotted = keySet(DOTTED);
 
 function pauseIn(gap: string, afterAbbreviation: boolean): number {
@@ -43,14 +45,18 @@ function readToken(said: string, start: number, gap: string, previous?: Token): 
   const afterAbbreviation =
     previous !== undefined &&
     (dotted.has(previous.key) || previous.text.length > previous.end - previous.start);
+  const pause = previous ? pauseIn(gap, afterAbbreviation) : PAUSE.line;
+  const capitalised = CAPITALISED.test(said);
+  // In mid-sentence "Weder" is a name, however much it looks like a verb.
+  const isName = capitalised && pause === PAUSE.none;
   return {
     text: written ?? said,
     key,
     singular,
-    wordClass: digits ? "number" : isWord ? classOf(key, singular) : "symbol",
+    wordClass: digits ? "number" : isWord ? classOf(key, singular, isName) : "symbol",
     digits,
-    capitalised: said[0] !== said[0]?.toLowerCase(),
-    pause: previous ? pauseIn(gap, afterAbbreviation) : PAUSE.line,
+    capitalised,
+    pause,
     glued,
     start,
     end: start + said.length,
@@ -84,6 +90,23 @@ function joinCompounds(tokens: Token[]): Token[] {
   return joined;
 }
 
+/** "Fazer o muro" is work, but in "fazer a pintura" and "botar a 120" the verb says nothing. */
+function demoteLightVerbs(tokens: Token[]): Token[] {
+  tokens.forEach((token, at) => {
+    if (!lightVerbs.has(token.key)) return;
+    const [next, after] = [following(tokens, at + 1), following(tokens, at + 2)];
+    const isFigure = (word: Token) => word.wordClass === "number" || word.key === "r$";
+    const takesPrice =
+      /^(a|por|tudo)$/.test(next.key) &&
+      (isFigure(after) || after.key === "por") &&
+      tokens[at - 1]?.wordClass !== "preposition";
+    const object = next.wordClass === "article" || /^uma?$/.test(next.key) ? after : next;
+    if (takesPrice || (token.key === "fazer" && object.wordClass === "work"))
+      token.wordClass = "lead";
+  });
+  return tokens;
+}
+
 /** Words, numbers and signs. Punctuation becomes each token's `pause`; anything else is dropped. */
 export function tokenize(transcript: string): Token[] {
   const text = transcript.replace(LIST_NUMBER, (marker) => " ".repeat(marker.length));
@@ -94,5 +117,5 @@ export function tokenize(transcript: string): Token[] {
     previous = readToken(match[0], match.index, gap, previous);
     tokens.push(previous);
   }
-  return joinCompounds(tokens);
+  return demoteLightVerbs(joinCompounds(tokens));
 }

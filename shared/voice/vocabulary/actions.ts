@@ -53,7 +53,7 @@ export const SAME_WORK = [
 export const LABOUR = `
   mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador
   carpinteiro marceneiro gesseiro jardineiro serralheiro soldador azulejista mecânico diarista
-  faxineira técnico montador peão hora-técnica`;
+  faxineira técnico montador peão hora-técnica mão-d-obra m-obra mão-obra mão-d'obra`;
 
 /** Nouns and adjectives that end like an infinitive or like a name for work. */
 export const NOT_WORK = `

@@ -3,12 +3,13 @@
 export const ARTICLES = "o a os as";
 
 export const PREPOSITIONS = `
-  de da do das dos em na no nas nos num numa pra pro pras pros para com sem por pelo pela pelos pelas
-  ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela`;
+  de da do das dos em na no nas nos num numa pra pro pras pros para com sem por pelo pela pelos
+  pelas ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela
+  depois-de depois-da depois-do`;
 
 /** Words that join one line to the next. */
 export const LINKS = `
-  e mais aí daí também + depois ainda outro outra outros outras fora além tb`;
+  e mais aí daí também + depois ainda outro outra outros outras fora além tb ou`;
 
 /** Sounds that carry nothing, dropped wherever they come. */
 export const NOISES = `
@@ -17,15 +18,17 @@ export const NOISES = `
 
 /** Words that no line needs, though a note may. */
 export const FILLERS = `
-  assim olha olhe bom bem cara rapaz moço meu minha meus minhas enfim beleza blz ok
-  okay certo sabe lá aqui ali só mesmo mesma tal pois oi olá opa alô obrigado
-  obrigada valeu segue seguinte uns umas mais-ou-menos por-favor por-enquanto sendo-que só-que
-  dessa-vez desta-vez deixa-eu-ver deixa-ver deixa-eu-pensar vamos-lá vamo-lá bora tá-bom tá-certo
-  é-isso só-isso isso-aí acho-que bom-dia boa-tarde boa-noite tudo-bem tudo-bom pronto
-  redondo redondos certinho apenas somente aproximadamente em-torno-de por-volta-de no-caso
-  basicamente inclusive primeiro por-último pra-terminar pra-finalizar trem negócio abraço abs att
-  orçamento orçamentinho anota anote anotar escreve isso gente nossa caramba meu-rei
-  já-instalado já-instalada já-instalados já-instaladas já-colocado já-colocada novo-orçamento`;
+  assim olha olhe bom bem cara rapaz moço meu minha meus minhas enfim beleza blz ok okay certo sabe
+  lá aqui ali só mesmo mesma tal pois oi olá opa alô obrigado obrigada valeu segue seguinte uns umas
+  mais-ou-menos por-favor por-enquanto sendo-que só-que dessa-vez desta-vez deixa-eu-ver deixa-ver
+  deixa-eu-pensar vamos-lá vamo-lá bora tá-bom tá-certo é-isso só-isso isso-aí acho-que bom-dia
+  boa-tarde boa-noite tudo-bem tudo-bom pronto redondo redondos certinho apenas somente
+  aproximadamente em-torno-de por-volta-de no-caso basicamente inclusive primeiro por-último
+  pra-terminar pra-finalizar trem negócio abraço abs att orçamento orçamentinho anota anote anotar
+  escreve isso gente nossa caramba meu-rei já-instalado já-instalada já-instalados já-instaladas
+  já-colocado já-colocada novo-orçamento tua teu sua suas seus nosso mesmos mesmas macho eae eai
+  fala-aí melhor irmão parceiro amigo amiga chefe patrão querida querido tabela tá-ok pode-ser
+  mesmo-preço`;
 
 /** Verbs that bring in a line or its price, and belong to neither. */
 export const LEADS = `
@@ -35,7 +38,8 @@ export const LEADS = `
   tenho ter quer querem queria pediu pediram precisa precisam preciso precisar precisando precisou
   usar uso usei gasta gastar gastei gasto comprar comprei leva põe poe bota coloca coloco boto ponho
   acrescenta acrescentar adiciona adicionar inclui incluir soma lança deixa deixo valor preço custo
-  tá tô está estou pego mede medindo esqueci faltou falta entra pode = item dou damos`;
+  tá tô está estou pego mede medindo esqueci faltou falta entra pode = item dou damos bote botei
+  coloque ponha daria sairia custaria quantidade`;
 
 /** Words of conversation, which no description contains. */
 export const TALK = `
@@ -49,7 +53,9 @@ export const TALK = `
   trazer levo trago chover chuva chove caso conta responsabilidade testando gravando incluso inclusa
   inclusos inclusas incluído incluída incluindo ruim urgente favor agora antes sempre vez chegar
   chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser puder der estiver
-  indicação indicou vírgula centavo centavos`;
+  indicação indicou vírgula centavo centavos fui fomos ti tu concorrente concorrência causa freguês
+  freguesa inquilino escolhe escolher demais feio errado achei acha parece ninguém cadê tanto
+  por-causa`;
 
 /** Past and ongoing verbs are told by their endings; these words only look like them. */
 export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";
@@ -61,6 +67,9 @@ export const ABBREVIATIONS: Record<string, string> = {
   "c/": "com",
   "s/": "sem",
   "m.o": "mão de obra",
+  "m. obra": "mão de obra",
+  "m.obra": "mão de obra",
+  "m. de obra": "mão de obra",
   "m/o": "mão de obra",
   mo: "mão de obra",
   mdo: "mão de obra",
@@ -104,8 +113,9 @@ export const ABBREVIATIONS: Record<string, string> = {
 };
 
 /** Abbreviations whose full stop does not end a sentence. */
-export const DOTTED =
-  "sr sra srta dr dra d dna prof profa av r rod al cond ed ltda n ap apto un unid pç cx sc aprox ref sta sto jd";
+export const DOTTED = `
+  sr sra srta dr dra d dna prof profa av r rod al cond ed ltda n ap apto un unid pç cx sc aprox ref
+  sta sto jd`;
 
 /** Words that only their accent tells from another: "é" and "e", "dá" and "da". */
 export const ACCENT_MATTERS = "é dá à às ó ô tê pôr nós pô pó pá sô";

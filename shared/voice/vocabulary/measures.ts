@@ -105,7 +105,9 @@ export const USUAL_SIZES: Record<string, number[]> = {
   "bucha parafuso": [6, 8, 10, 12],
   "tv televisão": [32, 40, 42, 43, 50, 55, 58, 60, 65, 70, 75],
   bateria: [45, 50, 60, 70],
-  "tinta massa selador verniz esmalte resina impermeabilizante": [3.6, 18],
+  "tinta massa selador verniz esmalte resina impermeabilizante": [3.6, 18, 25],
   "caixa caixa-d'água boiler": [250, 310, 500, 1000, 1500, 2000, 3000, 5000],
-  gás: [22, 32, 134, 410],
+  gás: [13, 22, 32, 45, 134, 410],
+  "lavadora secadora": [8, 9, 10, 11, 12, 13, 14, 15, 16, 17],
+  "cimento argamassa cal": [20, 25, 50],
 };

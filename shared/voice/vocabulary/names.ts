@@ -76,15 +76,19 @@ export const TITLES: Record<string, string> = {
 
 /** Words that start the name of a business or an institution. */
 export const BUSINESSES = `
-  academia açougue adega agência associação ateliê atacadão auto autoescola bar barbearia borracharia
-  boutique buffet café cafeteria cantina cartório centro chácara churrascaria clínica clube colégio
-  comercial condomínio cond confeitaria construtora consultório cooperativa creche depósito
-  distribuidora drogaria edifício ed empório empresa escola escritório espaço estúdio fábrica
-  farmácia fazenda floricultura gráfica hamburgueria hortifruti hospital hostel hotel igreja
+  academia açougue adega agência associação ateliê atacadão auto autoescola bar barbearia
+  borracharia boutique buffet café cafeteria cantina cartório centro chácara churrascaria clínica
+  clube colégio comercial condomínio cond confeitaria construtora consultório cooperativa creche
+  depósito distribuidora drogaria edifício ed empório empresa escola escritório espaço estúdio
+  fábrica farmácia fazenda floricultura gráfica hamburgueria hortifruti hospital hostel hotel igreja
   imobiliária indústria instituto laboratório lanchonete lava-jato lavanderia loja lotérica
   madeireira marmoraria mercadinho mercado mercearia metalúrgica motel oficina ótica padaria
   panificadora papelaria paróquia pastelaria pet petshop pizzaria posto pousada prefeitura
-  residencial restaurante salão sindicato sítio sorveteria studio supermercado transportadora`;
+  residencial restaurante salão sindicato sítio sorveteria studio supermercado transportadora
+  transportes lavacar cemitério capela quiosque quitanda peixaria serralheria marcenaria vidraçaria
+  tapeçaria granja haras shopping galeria grupo construções engenharia advocacia contabilidade
+  casa-de-carnes empreiteira incorporadora locadora relojoaria joalheria doceria bistrô boteco
+  mini-mercado minimercado armazém sacolão lar asilo faculdade universidade secretaria`;
 
 /** What brings a client's name in, by how surely a name follows. */
 export const NAME_CUES = {
@@ -98,11 +102,15 @@ export const NAME_CUES = {
   likely: [
     "orçamento|orçamentinho|proposta|serviço aí|aqui? é? pra|pro|para|do|da|de|ao o|a?",
     "manda|mandar|envia|enviar pra|pro|para o|a?",
+    "na|no casa|apartamento|apto|loja|obra|sítio|chácara do|da|de",
     "é? lá? pra|pro|para o|a?",
-    "oi|olá|prezado|prezada|bom-dia|boa-tarde|boa-noite",
+    "oi|olá|eae|eai|fala|salve|opa|prezado|prezada|bom-dia|boa-tarde|boa-noite",
   ],
   possible: ["do|da|de|na|no|com o|a?", "o|a|é"],
 };
+
+/** The name after one of these is the speaker's own. */
+export const SELF_CUES = ["aqui quem? fala? é o|a", "meu nome é", "eu? sou o|a"];
 
 export const PHONE_CUES =
   "telefone fone celular zap zapzap whats whatsapp wpp contato número ddd ligou";

@@ -59,11 +59,11 @@ export const CORRECTIONS = [
   "aliás|minto|mentira|ops|digo|errei|corrigindo|corrige|corrija|correção|desculpa|desculpe|perdão",
   "peraí|perai|pera|péra|espera|calma",
   "quer|quis dizer",
-  "ou melhor",
+  "ou|não melhor",
   "melhor dizendo",
   "pensando bem|melhor",
   "me enganei|confundi",
-  "falei|tá errado",
+  "falei|tá|digitei|escrevi errado",
   "muda|mude|altera|altere|aumenta|abaixa|baixa|diminui|atualiza|ajusta",
   "pode mudar|alterar|corrigir|aumentar|baixar",
 ];
@@ -94,32 +94,40 @@ export const DISCOUNTS = {
   closeAt: [
     "fecho|fecha|fechar|fechamos|fechei|fechado|fechando|fechou aí? tudo? por|em|a? $",
     "faço|faz|fazer|deixo|deixa|deixar|fica|sai tudo por|em|a $",
-    "tudo eu? faço|deixo|fecho por|em $",
+    "tudo eu? faço|deixo|fecho|sai|fica por|em $",
+    "morre|morrer|mata|mato tudo? em|por|nos $",
+    "pacote|combo fechado|completo? eu? sai|fica|faço por|em? $",
     "arredondo|arredonda|arredondar|arredondando|arredondei tudo? pra|para|em|por $",
     `com o? desconto ${COSTS}|vai? tudo? por|em|pra? $`,
   ],
 };
 
 /** A last word on the price, which is a line's own price if that line has none yet. */
-export const OFFERS = ["faço|faz|fazer|deixo|deixa|deixar por|em $"];
+export const OFFERS = [
+  "faço|faz|fazer|deixo|deixa|deixar por|em $",
+  "faço|deixo $",
+  "sai|fica por $",
+];
 
 export const SUMS = [
-  `total|totalizando|totaliza|somando|soma geral|tudo? ${COSTS}|de? em? $`,
+  `total|subtotal|totalizando|totaliza|somando|soma geral|tudo? ${COSTS}|de? em? $`,
   `no|ao|o total|todo ${COSTS}|são? em? $`,
   `tudo junto? ${COSTS} em? $`,
   "dá|deu|dando|fica|ficou|ficando tudo $",
   "dá|deu|dando um total de $",
+  "isso|isso-aí tudo? dá|deu|fica uns? $",
   "dá|deu|dando|fica|ficou $ no|ao? total|tudo|todo",
 ];
 
 /** "Dá 3 mil" after a finished line is a sum, unless a thing follows. */
-export const BARE_SUMS = ["dá|deu|dando|dar $"];
+export const BARE_SUMS = ["dá|deu|dando|dar|daria|ficaria|sairia|= uns? $"];
 
 /** Each is followed by a length of time. */
 export const VALIDITY = [
   "validade do|da? orçamento|proposta? é? de|por|até?",
   "proposta|preço|valor|preços|valores? é? válido|válida|válidos|vale|valem|valendo por|até|pra|para|de?",
   "seguro|mantenho|garanto esse|o|este|os? preço|valor|orçamento|preços por|até",
+  "esse|o|este|os? preço|valor|orçamento|preços eu? seguro|mantenho|garanto por|até",
 ];
 
 export const DAYS_IN: Record<number, string> = {

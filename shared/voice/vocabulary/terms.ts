@@ -10,7 +10,7 @@ const WEEKDAY = "segunda|terça|quarta|quinta|sexta|sábado|domingo";
 
 export const TERM_PHRASES = {
   payment: [
-    `${METHOD}|pics|piks|espécie|transferência|ted|maquininha|faturado|carnê|promissória|depósito`,
+    `${METHOD}|pics|piks|espécie|transferência|ted|maquininha|faturado|faturar|fatura|faturamento|carnê|promissória|depósito`,
     "pagamento|paga|pago|pagar|pagando|pagam|recebo|receber|acerta|acertar|acerto|aceito|aceitamos",
     "parcelo|parcela|parcelas|parcelado|parcelada|parcelar|parcelamos|divido|dividido|dividir|juros",
     `metade|resto|restante|saldo|${SHARE}|adiantado|antecipado`,
@@ -79,4 +79,5 @@ export type Topic = keyof typeof TERM_PHRASES;
 export const TERM_WORDS = `
   entrada sinal metade resto restante saldo pix dinheiro boleto débito crédito cheque vista garantia
   prazo desconto validade total final fim início começo término vezes juros dia semana mês ano hoje
-  amanhã sábado domingo segunda terça quarta quinta sexta manhã tarde noite cada reais real pagamento`;
+  amanhã sábado domingo segunda terça quarta quinta sexta manhã tarde noite cada reais real
+  pagamento subtotal`;

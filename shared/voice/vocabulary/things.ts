@@ -3,35 +3,36 @@
 
 /** Parts and materials: a line that names one alone is selling it. */
 export const SUPPLIES = `
-  material peça produto insumo acessório ferragem conexões
-  cimento areia brita pedra pedrisco cal argamassa rejunte tijolo bloco lajota telha cumeeira ferro
-  vergalhão arame prego treliça estribo concreto graute tábua caibro ripa viga sarrafo pontalete
-  madeira madeirite porcelanato cerâmica azulejo pastilha espaçador nivelador cunha manta lona malha
-  impermeabilizante vedacit bianco aditivo isopor saibro cascalho canaleta coluna mourão paver
-  tinta massa selador verniz esmalte zarcão primer fundo lixa pincel trincha rolo broxa aguarrás
-  thinner tiner solvente corante fita fixador stain resina seladora removedor estopa bandeja papelão
-  fio cabo cabinho disjuntor tomada interruptor conduíte eletroduto conector lâmpada led spot plafon
-  painel refletor reator soquete bocal haste dps dr idr barramento contator relé sensor fotocélula
-  dimmer plugue plug terminal resistência driver fonte transformador quadro caixinha módulo placa
-  cano tubo joelho cotovelo luva curva tê adaptador bucha niple união flange registro sifão engate
-  flexível válvula boia vedante veda-rosca anel cola adesivo silicone ralo grelha mangueira rabicho
-  abraçadeira braçadeira tubulação fiação caixa redução tampão cap carrapeta obturador espude
-  mdf mdp compensado fórmica dobradiça corrediça puxador parafuso pistão rodízio trilho roldana
-  guarnição alizar batente cavilha laminado gesso drywall perfil montante guia sisal tirante chapa
-  metalon cantoneira barra eletrodo disco rebite porca arruela chumbador cremalheira gonzo
-  fechadura cilindro miolo cadeado chave chaveiro maçaneta trinco tranca ferrolho mola controle
-  óleo filtro vela correia tensor amortecedor pneu câmara bateria bobina bico bomba radiador fluido
-  embreagem pivô bieleta coxim rolamento retentor junta homocinética coifa palheta farol lanterna
-  sonda alternador escapamento silencioso catalisador tambor sapata cubo corrente coroa pinhão
-  termostato termostática reservatório gasolina combustível graxa fusível buzina retrovisor calota
-  para-choque para-brisa para-lama capacitor compressor gás suporte dreno isolamento esponjoso duto
-  serpentina hélice turbina ventoinha motor borracha gaxeta eletroválvula pressostato atuador timer
-  câmera dvr nvr hd ssd memória roteador switch rack antena sirene central balun cerca concertina
-  isolador nobreak teclado carregador película display inversor vídeo-porteiro interfone
-  muda grama terra adubo substrato esterco húmus calcário semente veneno herbicida inseticida estaca
-  casca seixo argila limitador aspersor gotejador planta cloro algicida clarificante barrilha sulfato
-  detergente desinfetante cera pano vidro tela tecido espuma courino couro zíper linha botão forração
-  torneira misturador ducha assento cuba kit jogo refil cartucho toner lâmina selo tampa botoeira`;
+  material peça produto insumo acessório ferragem conexões cimento areia brita pedra pedrisco cal
+  argamassa rejunte tijolo bloco lajota telha cumeeira ferro vergalhão arame prego treliça estribo
+  concreto graute tábua caibro ripa viga sarrafo pontalete madeira madeirite porcelanato cerâmica
+  azulejo pastilha espaçador nivelador cunha manta lona malha impermeabilizante vedacit bianco
+  aditivo isopor saibro cascalho canaleta coluna mourão paver tinta massa selador verniz esmalte
+  zarcão primer fundo lixa pincel trincha rolo broxa aguarrás thinner tiner solvente corante fita
+  fixador stain resina seladora removedor estopa bandeja papelão fio cabo cabinho disjuntor tomada
+  interruptor conduíte eletroduto conector lâmpada led spot plafon painel refletor reator soquete
+  bocal haste dps dr idr barramento contator relé sensor fotocélula dimmer plugue plug terminal
+  resistência driver fonte transformador quadro caixinha módulo placa cano tubo joelho cotovelo luva
+  curva tê adaptador bucha niple união flange registro sifão engate flexível válvula boia vedante
+  veda-rosca anel cola adesivo silicone ralo grelha mangueira rabicho abraçadeira braçadeira
+  tubulação fiação caixa redução tampão cap carrapeta obturador espude mdf mdp compensado fórmica
+  dobradiça corrediça puxador parafuso pistão rodízio trilho roldana guarnição alizar batente
+  cavilha laminado gesso drywall perfil montante guia sisal tirante chapa metalon cantoneira barra
+  eletrodo disco rebite porca arruela chumbador cremalheira gonzo fechadura cilindro miolo cadeado
+  chave chaveiro maçaneta trinco tranca ferrolho mola controle óleo filtro vela correia tensor
+  amortecedor pneu câmara bateria bobina bico bomba radiador fluido embreagem pivô bieleta coxim
+  rolamento retentor junta homocinética coifa palheta farol lanterna sonda alternador escapamento
+  silencioso catalisador tambor sapata cubo corrente coroa pinhão termostato termostática
+  reservatório gasolina combustível graxa fusível buzina retrovisor calota para-choque para-brisa
+  para-lama capacitor compressor gás suporte dreno isolamento esponjoso duto serpentina hélice
+  turbina ventoinha motor borracha gaxeta eletroválvula pressostato atuador timer câmera dvr nvr hd
+  ssd memória roteador switch rack antena sirene central balun cerca concertina isolador nobreak
+  teclado carregador película display inversor vídeo-porteiro interfone muda grama terra adubo
+  substrato esterco húmus calcário semente veneno herbicida inseticida estaca casca seixo argila
+  limitador aspersor gotejador planta cloro algicida clarificante barrilha sulfato detergente
+  desinfetante cera pano vidro tela tecido espuma courino couro zíper linha botão forração torneira
+  misturador ducha assento cuba kit jogo refil cartucho toner lâmina selo tampa botoeira lã
+  queimador`;
 
 /** Things that are worked on as often as they are sold. */
 export const FIXTURES = `
@@ -42,14 +43,15 @@ export const FIXTURES = `
   chuveiro pia vaso tanque descarga lavatório banheira hidrômetro aquecedor boiler pressurizador
   purificador caixa-d'água fossa esgoto calha rufo telhado laje muro parede teto piso forro sanca
   moldura tabica cortineiro divisória rodapé soleira peitoril revestimento pilar sapata degrau rampa
-  luminária lustre pendente arandela ventilador exaustor campainha poste padrão medidor alarme
-  split ar ar-condicionado condensadora evaporadora geladeira freezer fogão forno cooktop coifa
+  luminária lustre pendente arandela ventilador exaustor campainha poste padrão medidor alarme split
+  ar ar-condicionado condensadora evaporadora geladeira freezer fogão forno cooktop coifa
   micro-ondas microondas máquina lavadora secadora lava-louça lava-louças tv televisão bebedouro
   notebook computador celular impressora aparelho equipamento churrasqueira lareira piscina deck
   pergolado toldo alambrado mezanino estrutura lixeira cofre caçamba andaime betoneira entulho
-  árvore palmeira coqueiro arbusto canteiro gramado mato galho toco horta cerca-viva meio-fio
-  freio suspensão câmbio cabeçote roda capô roupa calça vestido camisa rede ponto vazamento buraco
-  trinca infiltração papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio`;
+  árvore palmeira coqueiro arbusto canteiro gramado mato galho toco horta cerca-viva meio-fio freio
+  suspensão câmbio cabeçote roda capô roupa calça vestido camisa rede ponto vazamento buraco trinca
+  infiltração papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio pufe almofada
+  travesseiro rack aparador cristaleira buffet treliche bicama fachada`;
 
 export const PLACES = `
   casa apartamento apto ap sala quarto cozinha banheiro lavabo suíte área lavanderia varanda sacada
