@@ -60,10 +60,11 @@ export function dimensionsAt(speech: Speech, from: number): Dimensions[] {
       const sides = third ? [first, second, third] : [first, second];
       // "Um e vinte por oitenta": the second side is in centimetres.
       const mixed = first.value < 3 && second.value >= 30;
+      const small = first.small || second.small;
+      const area =
+        (first.value / (small && first.value >= 10 ? 100 : 1)) *
+        (second.value / (mixed || (small && second.value >= 10) ? 100 : 1));
       return {
-        sides: sides.map(({ value, small }, i) =>
-          small || (mixed && i > 0) ? value / 100 : value,
-        ),
         text: sides.map(({ text }) => text).join("x"),
         to: (third ?? second).to,
         cost: first.cost + second.cost,

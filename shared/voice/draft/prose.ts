@@ -100,6 +100,8 @@ export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] 
 /** Whether some words say anything, or are only "não", "que" and the like. */
 export function saysSomething({ tokens, taken }: Scene, { from, to }: Range): boolean {
   const said = tokens.slice(from, to).filter((token) => !isGlue(token));
+  // The "casa" of "casa do seu Jorge".
+  if (said.length === 1 && said[0]?.wordClass === "place" && taken[to]) return false;
   return (
     said.length > 2 ||
     said.some((token) => isContent(token) || token.digits || token.key.length > 4)
