@@ -17,8 +17,8 @@ export interface Statement extends Range {
 
 export interface Clauses {
   statements: Statement[];
-  /** Runs of pieces that are about no line. */
-  prose: Piece[][];
+  /** Runs of pieces that are about no line, each with the position where the clause before it ended. */
+  prose: { after: number; pieces: Piece[] }[];
   deals: (Range & { deal: Deal })[];
 }
 
@@ -61,6 +61,7 @@ export function groupClauses(steps: readonly Step[]): Clauses {
   const clauses: Clauses = { statements: [], prose: [], deals: [] };
   let statement: Statement | undefined;
   let run: Piece[] | undefined;
+  let after = 0;
   let heading: Statement["heading"];
 
   for (const { piece, opens } of steps) {
@@ -74,11 +75,11 @@ export function groupClauses(steps: readonly Step[]): Clauses {
       meaning.type === "prose" ||
       (meaning.type === "heading" && !isLineHeading)
     ) {
-      if (!run) clauses.prose.push((run = []));
+      if (!run) clauses.prose.push({ after, pieces: (run = []) });
       run.push(piece);
       continue;
     }
-    run = undefined;
+    [run, after] = [undefined, to];
     if (meaning.type === "heading") heading = { name: meaning.heading, direct: true };
     else if (meaning.type === "deal") clauses.deals.push({ from, to, deal: meaning.deal });
     else {

@@ -95,7 +95,11 @@ function bare(scene: Scene, from: number, numeral: Numeral): Piece[] {
 
   const pieces = [quantity(from, numeral, score, { awaitsNoun: isContent(next) })];
   const counts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));
-  if (counts && !isAction(seamAt(scene, from).previous))
+  if (
+    counts &&
+    !/^(em|ate)$/.test(tokenAt(tokens, from - 1).key) &&
+    !isAction(seamAt(scene, from).previous)
+  )
     pieces.push(quantity(from, { ...numeral, to: to + 1 }, score + 0.2));
   return pieces;
 }

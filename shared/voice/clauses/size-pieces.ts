@@ -96,14 +96,14 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
     const isShortLength =
       unit === "m" && value < 3 && !Number.isInteger(value) && seam.previous.wordClass !== "work";
     const score = usual
-      ? 3.2
+      ? 3.6
       : hangs
         ? 2.8
         : isShortLength
           ? 2.2
           : unit === "m" || unit === "L" || unit === "kg"
             ? 1.5
-            : 0;
+            : -1;
     pieces.push(
       size(
         to + 1,

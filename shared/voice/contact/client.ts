@@ -1,11 +1,15 @@
 import { type ClientBook, inOneName, isSavedWord } from "../knowledge/clients";
 import type { Speech } from "../numbers/speech";
+import { unitOf } from "../numbers/units";
 import { keySet, spreadWords } from "../tokens/keys";
+import { isListed } from "../tokens/lexicon";
 import { phraseBook, phrasesAt } from "../tokens/patterns";
 import {
   following,
   isAction,
   isContent,
+  isPlural,
+  isGlue,
   PAUSE,
   type Range,
   type Token,
@@ -68,7 +72,7 @@ function continuesName(
   afterParticle: boolean,
 ): boolean {
   if (!isWordy(token)) return false;
-  if (isContent(token) && inOneName(book, first.key, token.key)) return true;
+  if (!isGlue(token) && inOneName(book, first.key, token.key)) return true;
   const isBusiness = businesses.has(first.key);
   if (titles.has(token.key) && (!isBusiness || afterParticle)) return false;
   // "A loja da Poliana" is Poliana's job, "a Loja da Poliana" is a business.
@@ -114,11 +118,23 @@ function endOfName(scene: Scene, from: number): number {
   return to;
 }
 
+/** Whether a whole line starts here, so that the word before cannot be part of it. */
+function startsLine({ tokens, numerals }: Speech, at: number): boolean {
+  const count = numerals[at]?.[0];
+  const word = tokenAt(tokens, count?.to ?? at);
+  return count
+    ? (isPlural(word) && word.wordClass !== "term" && !unitOf(word) && count.value <= 20) ||
+        (unitOf(word) !== undefined && following(tokens, count.to + 1).key === "de")
+    : isAction(word) || /^(quer|pediu|precisa)$/.test(word.key);
+}
+
 function scoreName({ speech, book, taken }: Scene, name: Range): number {
   const { tokens } = speech;
   const first = tokenAt(tokens, name.from);
   const second = name.to > name.from + 1 ? tokenAt(tokens, name.to - 1) : undefined;
-  const isCommon = first.wordClass !== "unknown";
+  const isCommon =
+    first.wordClass !== "unknown" &&
+    (isListed(first) || !(first.capitalised || isFirstName(first) || isSavedWord(book, first.key)));
   const opensSentence = first.pause >= PAUSE.stop;
   let score = 0;
   if (businesses.has(first.key) && second)
@@ -135,7 +151,9 @@ function scoreName({ speech, book, taken }: Scene, name: Range): number {
   if (opensSentence && first.capitalised && tokenAt(tokens, name.to).pause > PAUSE.none)
     score += WEIGHT.ownLine;
   if (taken[name.to] && !isCommon) score += WEIGHT.beforeDetails;
-  if (name.from === 0 && !isCommon && first.capitalised) score += WEIGHT.ownLine;
+  if (name.from === 0 && first.wordClass === "unknown" && first.capitalised) {
+    score += WEIGHT.ownLine + (startsLine(speech, name.to) ? WEIGHT.ownLine : 0);
+  }
   return score;
 }
 

@@ -84,7 +84,7 @@ export function compose(
   );
 
   const chatter = new Set(
-    clauses.prose.flatMap((run) =>
+    clauses.prose.flatMap(({ pieces: run }) =>
       run.some(({ meaning }) => meaning.type !== "prose") ? [] : run.map(({ from }) => from),
     ),
   );

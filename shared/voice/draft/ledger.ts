@@ -184,7 +184,16 @@ class Bookkeeper implements Ledger {
       const quantity = said.quantity + (seam?.link ? (target.quantity ?? 1) : 0);
       return this.amend(target, { ...said, quantity });
     }
-    if (last) completeFrom(this.scene, said, last);
+    // "A sala é 4 por 5, o contrapiso a 30 o metro": the room only gave the measure.
+    const lendsMeasure =
+      last?.quantity &&
+      last.unit?.startsWith("m") &&
+      last.cents === undefined &&
+      last.words[0]?.wordClass === "place";
+    if (lendsMeasure && said.quantity === undefined && said.basis === "each") {
+      Object.assign(said, { quantity: last.quantity, unit: last.unit, from: last.from });
+      this.entries.pop();
+    } else if (last) completeFrom(this.scene, said, last);
     this.push(said);
   }
 

@@ -1,10 +1,11 @@
+import type { Clauses } from "../clauses/clauses";
 import type { Piece } from "../clauses/piece";
 import { type Scene, seamAt } from "../clauses/scene";
 import { capitalise } from "../contact/proper-names";
 import { following, isContent, isGlue, PAUSE, type Range, tokenAt } from "../tokens/token";
 import type { Topic } from "../vocabulary/terms";
 
-export type Subject = Exclude<Topic, "time"> | "leftover";
+export type Subject = Exclude<Topic, "time">;
 
 /** A stretch of prose about one subject. */
 export interface Passage extends Range {
@@ -70,9 +71,9 @@ function withLeadIn({ tokens, taken }: Scene, from: number, floor: number): numb
   return start;
 }
 
-export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] {
+export function findPassages(scene: Scene, runs: Clauses["prose"]): Passage[] {
   const passages: Passage[] = [];
-  for (const run of runs) {
+  for (const { after, pieces: run } of runs) {
     let section: Subject | undefined;
     for (const part of splitRun(scene, run)) {
       const [first] = part as [Piece];
@@ -85,7 +86,7 @@ export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] 
       const subject = topic ?? section ?? (topics.length > 0 ? "schedule" : "leftover");
       const from = isHeaded
         ? first.to
-        : withLeadIn(scene, first.from, passages[passages.length - 1]?.to ?? 0);
+        : withLeadIn(scene, first.from, Math.max(after, passages[passages.length - 1]?.to ?? 0));
       let to = part[part.length - 1]?.to ?? from;
       // "Metade depois" ends on a word that elsewhere only joins two lines.
       if (following(scene.tokens, to).key === "depois") to++;
@@ -101,11 +102,13 @@ export function findPassages(scene: Scene, runs: readonly Piece[][]): Passage[] 
 export function saysSomething({ tokens, taken }: Scene, { from, to }: Range): boolean {
   const said = tokens.slice(from, to).filter((token) => !isGlue(token));
   // The "casa" of "casa do seu Jorge".
-  if (said.length === 1 && said[0]?.wordClass === "place" && taken[to]) return false;
-  return (
-    said.length > 2 ||
-    said.some((token) => isContent(token) || token.digits || token.key.length > 4)
-  );
+  if (
+    said.length === 1 &&
+    (said[0]?.wordClass === "place" || said[0]?.key === "material") &&
+    taken[to]
+  )
+    return false;
+  return said.length > 3 || said.some((token) => isContent(token) || token.wordClass === "number");
 }
 
 /** The words as they were said, less the noises and the client's details. */

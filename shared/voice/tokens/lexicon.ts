@@ -72,8 +72,12 @@ export function classOf(key: string, singular: string, isName = false): WordClas
   if (listed) return listed;
   const asNoun = classes.get(singular);
   if (asNoun && NOUN_CLASSES.has(asNoun)) return asNoun;
+  if (classes.get(singular.replace(/^(re|des)/, "")) === "work") return "work";
   return isName ? "unknown" : classByEnding(singular);
 }
+
+export const isListed = ({ key, singular }: { key: string; singular: string }): boolean =>
+  classes.has(key) || classes.has(singular);
 
 /** A listed word with its accents, for text that was typed without them. */
 export const spellingOf = (key: string): string | undefined => spellings.get(key);

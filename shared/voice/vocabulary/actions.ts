@@ -34,7 +34,11 @@ export const WORK_NOUNS = `
   reparo repintura requadro restauração restauro retífica retirada retoque revisão revitalização
   roçada roçagem rodízio sangria sanitização scanner socorro solda substituição teste textura tosa
   transporte tratamento troca vedação verificação visita vistoria vitrificação aluguel locação taxa
-  condução encanamento lavação quebra trabalho`;
+  condução encanamento lavação quebra trabalho cimento-queimado recorte efeito marmorato sondagem
+  assessoria acompanhamento supervisão limpa desobstrução extração tapa-buraco retrabalho varrição
+  rastelagem coleta bota-fora içamento lapidação jateamento laqueação estofamento tapeçaria
+  marcenaria serralheria carpintaria mecânica manicure pedicure escova maquiagem depilação massagem
+  filmagem fotografia decoração diagramação`;
 
 /** Each row means the same on a price list. */
 export const SAME_WORK = [

@@ -28,7 +28,7 @@ export const FILLERS = `
   escreve isso gente nossa caramba meu-rei já-instalado já-instalada já-instalados já-instaladas
   já-colocado já-colocada novo-orçamento tua teu sua suas seus nosso mesmos mesmas macho eae eai
   fala-aí melhor irmão parceiro amigo amiga chefe patrão querida querido tabela tá-ok pode-ser
-  mesmo-preço`;
+  mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo`;
 
 /** Verbs that bring in a line or its price, and belong to neither. */
 export const LEADS = `

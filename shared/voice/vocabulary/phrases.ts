@@ -52,6 +52,9 @@ export const PRICE_TO_COME = [
   "eu? vejo|coloco|ponho|passo o? preço|valor? depois",
   "em branco|aberto",
   "falta o? preço|valor",
+  `${NAME_A_PRICE} o? preço|valor`,
+  "preço|valor pendente",
+  "cotar|orçar",
 ];
 
 export const CORRECTIONS = [

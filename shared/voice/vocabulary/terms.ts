@@ -18,6 +18,7 @@ export const TERM_PHRASES = {
     "avista",
     "meio a meio",
     "# x|vezes|parcelas|boletos|cheques|prestações iguais?",
+    "em até? # x|vezes",
     "# x|vezes|parcelas|boletos|cheques|prestações iguais? de $",
     "parcelo|parcela|parcelado|divido|divide|dividido em até? #",
     `$ de ${SHARE}`,
@@ -54,6 +55,8 @@ export const TERM_PHRASES = {
     "nota fiscal",
     "à|a parte",
   ],
+  /** How long a thing has been so, which is no deadline. */
+  leftover: [`faz|há|tem uns|umas? # ${PERIOD}`],
   /** These belong to whatever is being talked about, and to the schedule when nothing is. */
   time: [
     `# ${PERIOD} úteis|corridos?`,
@@ -64,6 +67,7 @@ export const TERM_PHRASES = {
     "dia # / #",
     "dia #",
     "às|das # h|horas?",
+    "às|as|das # :|h #",
     "as # h|horas",
     "de|pela|à manhã|tarde|noite",
     "semana|mês que vem",

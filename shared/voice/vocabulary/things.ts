@@ -70,6 +70,7 @@ export const VEHICLES = `
 
 /** Several words that are one adjective, so that none of them is read as a number or a marker. */
 export const SET_PHRASES = `
-  sem-fio por-fora por-dentro a-gás a-seco a-óleo
-  a-vapor sob-medida pós-obra bem-estar meia-parede meia-altura meia-esquadria quente-e-frio
-  lava-e-seca dupla-face passa-cabo pé-direito tira-de-led vão-de-porta vão-da-porta vão-de-janela vão-livre alta-pressão`;
+  sem-fio por-fora por-dentro a-gás a-seco a-óleo a-vapor sob-medida pós-obra bem-estar meia-parede
+  meia-altura meia-esquadria quente-e-frio lava-e-seca dupla-face passa-cabo pé-direito tira-de-led
+  vão-de-porta vão-da-porta vão-de-janela vão-livre alta-pressão a-lenha a-diesel a-frio a-quente
+  a-pistola a-laser a-rolo a-álcool a-ar a-jato a-pilha a-combustão`;
