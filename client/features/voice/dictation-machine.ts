@@ -76,7 +76,8 @@ export function advance(take: Take, event: DictationEvent): Step {
       return take.stage === "listening" || take.setback ? restart(take) : { take };
     case "released":
       if (isReleased(take)) return { take };
-      if (take.stage !== "listening") return abort(take, null);
+      if (take.stage === "opening") return abort(take, null);
+      if (take.stage === "reopening") return abort(take, silenceIfEmpty(take));
       return event.stopDelayMs > 0
         ? { take: { ...take, stage: "trailing" }, timeoutMs: event.stopDelayMs }
         : close(take);

@@ -244,9 +244,12 @@ describe("the problem", () => {
     expect(recogniser.start).toHaveBeenCalledTimes(3);
   });
 
-  it("of a take with no words is silence", async () => {
+  it.each([
+    ["while listening", ["start"]],
+    ["between two sessions", ["start", "error no-speech", "end"]],
+  ])("of a take released %s with no words is silence", async (_, script) => {
     await press();
-    await play("start");
+    await play(...script);
     await release("end");
     expect(dictation().problem).toBe("silence");
   });
