@@ -1,4 +1,4 @@
-import { SessionEnded, Unreachable } from "../api/call";
+import { Refused, SessionEnded, Unreachable } from "../api/call";
 import type { Environment } from "../environment";
 import { serialQueue } from "../serial";
 import type { Account } from "../types";
@@ -32,7 +32,8 @@ export function syncRunner({ state, attempt, after, reportFault, onSessionEnded 
       stop();
       return onSessionEnded(error.why).catch(reportFault);
     }
-    if (error instanceof Unreachable) state.setState({ offline: true });
+    // Only a pull gets here refused, and only by something that stands in for the server.
+    if (error instanceof Unreachable || error instanceof Refused) state.setState({ offline: true });
     else reportFault(error);
     cancelRetry = after(retryMs, run);
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
