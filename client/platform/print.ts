@@ -75,5 +75,11 @@ export async function makePdf(document: PrintableDocument): Promise<ReadyPdf> {
 /** Prints the finished file, so that paper and PDF break their pages alike. */
 export async function printPdf(document: PrintableDocument): Promise<void> {
   const { uri } = await queuePdf(document);
-  await printAsync({ uri });
+  try {
+    await printAsync({ uri });
+  } catch (error) {
+    // iOS reports a dialog that the user closed as an error.
+    if (!(error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE"))
+      throw error;
+  }
 }

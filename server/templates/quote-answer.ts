@@ -1,29 +1,35 @@
 import { html, type Content } from "../../shared/document/html";
-import type { QuoteView } from "../../shared/document/quote-view";
 import { LIMITS } from "../../shared/model/limits";
 import type { Words } from "./words";
 
 interface Sheet {
   answer: "approve" | "reject";
   title: string;
-  fields: Content;
+  prompt: Content;
+  field: Content;
   confirm: string;
 }
 
-const sheet = ({ answer, title, fields, confirm }: Sheet, words: Words) =>
+// The sheet grows upwards, so a message above the field comes and goes without moving it.
+const sheet = ({ answer, title, prompt, field, confirm }: Sheet, words: Words) =>
   html`<dialog id="${answer}" aria-labelledby="${answer}-title">
     <form data-retry="${words.retry}" data-bad-signature="${words.badSignature}">
       <h2 id="${answer}-title">${title}</h2>
-      ${fields}
-      <p class="problem" role="alert"></p>
+      ${prompt}
+      <div>
+        <p class="problem" role="alert"></p>
+        ${field}
+      </div>
       <button class="button primary" type="submit">${confirm}</button>
       <button class="button quiet" type="button" data-closes>${words.cancel}</button>
     </form>
   </dialog>`;
 
-const signatureFields = (view: QuoteView, words: Words) =>
-  html`<p class="muted"><b lang="pt-BR">Total ${view.total}.</b> ${words.signHint}</p>
-    <div class="pad">
+const approval = (total: string, words: Words): Sheet => ({
+  answer: "approve",
+  title: words.signTitle,
+  prompt: html`<p class="muted"><b>Total ${total}.</b> ${words.signHint}</p>`,
+  field: html`<div class="pad">
       <canvas role="img" aria-label="${words.signaturePad}"></canvas>
       <button class="button quiet" type="button" id="clear">${words.clear}</button>
     </div>
@@ -35,18 +41,23 @@ const signatureFields = (view: QuoteView, words: Words) =>
         autocomplete="name"
         maxlength="${LIMITS.name}"
       />
-    </details>`;
+    </details>`,
+  confirm: words.confirmApproval,
+});
 
-const reasonField = (words: Words) =>
-  html`<label class="muted" for="reason">${words.reason}</label>
-    <textarea id="reason" rows="3" maxlength="${LIMITS.terms}"></textarea>`;
+const rejection = (words: Words): Sheet => ({
+  answer: "reject",
+  title: words.rejectTitle,
+  prompt: html`<label class="muted" for="reason">${words.reason}</label>`,
+  field: html`<textarea id="reason" rows="3" maxlength="${LIMITS.terms}"></textarea>`,
+  confirm: words.confirmRejection,
+});
 
-/** The two buttons that stay at the foot of the screen, and the sheet that each opens. */
-export const answerControls = (view: QuoteView, words: Words) =>
+/** The buttons that stay at the foot of the screen, and the sheet that each opens. */
+export const answerControls = (total: string, canApprove: boolean, words: Words) =>
   html`<noscript><p class="card">${words.needsScript}</p></noscript>
     <div class="answers">
       <button class="button" type="button" data-opens="reject">${words.reject}</button>
-      <button class="button primary" type="button" data-opens="approve">${words.approve}</button>
+      ${canApprove && html`<button class="button primary" type="button" data-opens="approve">${words.approve}</button>`}
     </div>
-    ${sheet({ answer: "approve", title: words.signTitle, fields: signatureFields(view, words), confirm: words.confirmApproval }, words)}
-    ${sheet({ answer: "reject", title: words.rejectTitle, fields: reasonField(words), confirm: words.confirmRejection }, words)}`;
+    ${canApprove && sheet(approval(total, words), words)}${sheet(rejection(words), words)}`;

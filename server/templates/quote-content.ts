@@ -45,6 +45,7 @@ export const summary = (view: QuoteView, reference: string | null) =>
     <h1>Orçamento ${view.label}</h1>
     <p class="client">Para <b>${view.client.name}</b></p>
     ${view.client.address && html`<p class="muted">${view.client.address}</p>`}
+    <p class="headline">${view.total}</p>
     <dl class="facts">
       <div>
         <dt class="label">Emitido em</dt>

@@ -4,6 +4,7 @@ import { qrCode } from "../../shared/document/qr-code";
 import { quoteView, type QuoteView } from "../../shared/document/quote-view";
 import type { Quote } from "../../shared/model/quote";
 import type { User } from "../../shared/model/user";
+import { takesPayment } from "../../shared/quote/pix";
 import { shortReference } from "../../shared/quote/reference";
 import { awaitsAnswer } from "../../shared/quote/status";
 import { isExpired } from "../../shared/quote/validity";
@@ -81,20 +82,16 @@ const pixCard = ({ pix, total }: QuoteView, words: Words) =>
     <code id="pix-code" translate="no">${pix.payload}</code>
     <div class="scan">
       ${qrCode(pix.payload)}
-      <div>
-        <p class="muted">${words.pixScan}</p>
-        <p class="label">${words.pixKey}</p>
-        <p>${pix.key}</p>
-      </div>
+      <p class="muted">${words.pixScan}</p>
     </div>
+    <p><span class="muted">${words.pixKey}</span> <b>${pix.key}</b></p>
   </section>`;
 
 export function renderQuotePage(input: QuotePageInput): string {
   const { quote, user, logoUrl, now, language, nonce } = input;
   const view = quoteView(quote, user, now);
   const words = WORDS[language];
-  const expired = isExpired(quote, now);
-  const pix = !(expired || quote.paid || quote.status === "rejected") && pixCard(view, words);
+  const pix = takesPayment(quote, now) && pixCard(view, words);
   const { whatsapp } = quote.issuer ?? user;
   const chat = whatsapp && whatsappLink(whatsapp, `Olá! Sobre o orçamento ${view.label}:`);
   const details = [
@@ -116,7 +113,7 @@ export function renderQuotePage(input: QuotePageInput): string {
         ${banners(input, view, words)} ${view.approval ? [pix, details] : [details, pix]}
         ${chat && html`<a class="button quiet" href="${chat}" rel="noreferrer">${ICONS.chat}${words.whatsapp}</a>`}
         <p class="imprint muted">${view.brand.details.map((text) => html`<span>${text}</span>`)}</p>
-        ${awaitsAnswer(quote) && !expired && answerControls(view, words)}
+        ${awaitsAnswer(quote) && answerControls(view.total, !isExpired(quote, now), words)}
       </main>`,
   });
 }

@@ -40,11 +40,12 @@ const CONTENT = css`
     justify-content: center;
     padding: 6px;
   }
-  /* The hairline keeps a white logo visible on its white tile. */
+  .logo.on-dark {
+    background: var(--deep);
+  }
   .logo img {
     max-width: 220px;
     max-height: 48px;
-    filter: drop-shadow(0 0 0.5px var(--ink));
   }
   .monogram {
     font-size: 22px;
@@ -90,6 +91,14 @@ const CONTENT = css`
   }
   .client {
     margin-top: 8px;
+  }
+  .headline {
+    margin-top: 12px;
+    font-size: 2rem;
+    font-weight: 700;
+    line-height: 1.2;
+    letter-spacing: -0.02em;
+    color: var(--accent);
   }
   .facts {
     display: flex;
@@ -220,11 +229,8 @@ const STATES = css`
     gap: 4px;
     font-size: 0.875rem;
   }
-  .scan div {
+  .scan p {
     flex: 1 1 130px;
-  }
-  .scan .label {
-    margin-top: 8px;
   }
   .qr {
     width: 160px;
@@ -234,14 +240,25 @@ const STATES = css`
 `;
 
 const ANSWERING = css`
-  html {
-    scroll-padding-bottom: 88px;
+  /* Keeps a focused button clear of the answers. */
+  main > .button,
+  #copy {
+    scroll-margin-bottom: 88px;
+  }
+  .answers .primary {
+    flex-basis: 150%;
+  }
+  textarea,
+  input {
+    margin-bottom: 8px;
+  }
+  .problem:not(:empty) {
+    margin-bottom: 8px;
   }
   .answers {
     position: sticky;
     bottom: 0;
-    display: grid;
-    grid-template-columns: 2fr 3fr;
+    display: flex;
     gap: 12px;
     margin: 0 -12px;
     padding: 12px 16px calc(12px + env(safe-area-inset-bottom));

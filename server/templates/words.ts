@@ -8,7 +8,7 @@ const pt = {
   signTitle: "Assine para aprovar",
   signHint: "Desenhe sua assinatura com o dedo no espaço abaixo.",
   signaturePad: "Espaço para desenhar a assinatura",
-  typedName: "Não consegue desenhar? Digite seu nome completo",
+  typedName: "Prefiro digitar meu nome",
   clear: "Limpar",
   confirmApproval: "Confirmar aprovação",
   badSignature: "Faça sua assinatura completa antes de confirmar.",
@@ -33,7 +33,7 @@ const pt = {
   copyPix: "Copiar código Pix",
   copied: "Código copiado",
   copyByHand: "Toque no código e segure para copiar.",
-  whatsapp: "Conversar no WhatsApp",
+  whatsapp: "Chamar no WhatsApp",
   notices: {
     updated: {
       title: "Este orçamento foi atualizado",
@@ -60,7 +60,7 @@ const en: Words = {
   signTitle: "Sign to accept",
   signHint: "Draw your signature with a finger in the space below.",
   signaturePad: "Space to draw your signature",
-  typedName: "Can't draw? Type your full name",
+  typedName: "Type my name instead",
   clear: "Clear",
   confirmApproval: "Confirm approval",
   badSignature: "Draw your whole signature before you confirm.",

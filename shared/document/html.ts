@@ -33,10 +33,8 @@ function tag<Value>(tidy: (source: string) => string, write: (value: Value) => s
   };
 }
 
-export const html = tag(
-  (source) => source.replace(/(^|>)\n\s*|\n\s*(?=<|$)/g, "$1").replace(/\n\s*/g, " "),
-  markupOf,
-);
+// A line break stays a space, since the formatter may put one between any two words.
+export const html = tag((source) => source.replace(/\s*\n\s*/g, " "), markupOf);
 
 /** A style sheet. It takes no strings: text goes through `cssString`, colours through the palette. */
 export const css = tag<Html | number | false>(

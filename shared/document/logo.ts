@@ -1,3 +1,4 @@
+import { hasLightOutline } from "./light-outline";
 import { pngHeader, pngRows, type PngHeader } from "./png-rows";
 import { remember } from "./remember";
 
@@ -11,30 +12,10 @@ export interface Logo {
 const IMAGE_DATA_URI = /^data:image\/(png|jpeg|webp);base64,/;
 const WIDE_RATIO = 2.2;
 const TALL_RATIO = 0.7;
-const LIGHT = 225;
-const HALF_OPAQUE = 128;
 
 /** A document loads nothing from elsewhere, so any other address counts as no image. */
 export const embeddedImage = (source: string | null) =>
   source && IMAGE_DATA_URI.test(source) ? source : null;
-
-/** Only the outline meets the paper: white letters inside a dark badge need no help. */
-function hasLightOutline(binary: string, header: PngHeader): boolean {
-  let lightOverDark = 0;
-  let topRow = true;
-  for (const { green, alpha } of pngRows(binary, header)) {
-    // A photo or a logo with its own ground, and the costliest kind to read to the end.
-    if (topRow && alpha.every((opacity) => opacity >= HALF_OPAQUE)) return false;
-    topRow = false;
-    let inside = false;
-    for (let x = 0; x < alpha.length; x++) {
-      if ((alpha[x] ?? 0) >= HALF_OPAQUE === inside) continue;
-      inside = !inside;
-      lightOverDark += (green[inside ? x : x - 1] ?? 0) >= LIGHT ? 1 : -1;
-    }
-  }
-  return lightOverDark > 0;
-}
 
 function shapeOf({ width, height }: PngHeader): Logo["shape"] {
   if (width > height * WIDE_RATIO) return "wide";
@@ -47,7 +28,11 @@ const inspect = remember(2, (source): Logo | false => {
     const binary = atob(source.slice(source.indexOf(",") + 1));
     const header = pngHeader(binary);
     if (header)
-      return { source, shape: shapeOf(header), needsDarkGround: hasLightOutline(binary, header) };
+      return {
+        source,
+        shape: shapeOf(header),
+        needsDarkGround: hasLightOutline(pngRows(binary, header)),
+      };
     return (
       !source.startsWith("data:image/png") && { source, shape: "square", needsDarkGround: false }
     );

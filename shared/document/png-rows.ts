@@ -1,5 +1,7 @@
 import { Unzlib } from "fflate";
 
+import type { PixelRow } from "./light-outline";
+
 const HEADER_BYTES = 33;
 const INFLATE_STEP = 4_096;
 /** By colour type: grey and alpha, and RGBA. */
@@ -8,12 +10,6 @@ const CHANNELS_WITH_ALPHA: Record<number, number> = { 4: 2, 6: 4 };
 export interface PngHeader {
   width: number;
   height: number;
-}
-
-/** One row of pixels. Green stands in for brightness, of which it is the larger part. */
-export interface PngRow {
-  green: Uint8Array;
-  alpha: Uint8Array;
 }
 
 const uint32 = (binary: string, at: number) =>
@@ -82,7 +78,7 @@ function unfilter(line: Uint8Array, offset: number, step: number, row: Uint8Arra
  * channel of every row, which takes too long without a JIT; this reads two, and only on demand.
  * Each row overwrites the one before.
  */
-export function* pngRows(binary: string, { width }: PngHeader): Generator<PngRow> {
+export function* pngRows(binary: string, { width }: PngHeader): Generator<PixelRow> {
   const sampleBytes = binary.charCodeAt(24) / 8;
   const channels = CHANNELS_WITH_ALPHA[binary.charCodeAt(25)];
   const interlaced = binary.charCodeAt(28) !== 0;

@@ -1,18 +1,13 @@
 import type { Quote } from "../model/quote";
 import type { User } from "../model/user";
 import { numberOrReference } from "../quote/reference";
-import { acceptanceBlock } from "./blocks/acceptance";
-import { columnWidths, GROUP_HEADING_HEIGHT, groupTable, lineBlocks } from "./blocks/lines";
 import type { Masthead } from "./blocks/masthead";
-import { pixBlock } from "./blocks/pix";
-import { termBlocks } from "./blocks/terms";
-import { totalBlock } from "./blocks/total";
 import { present } from "./brand-view";
 import { pdfFileName } from "./file-name";
 import { readLogo } from "./logo";
-import { heightOf, joined, kept, spacingFor, withSolidEnding, type Block } from "./pagination";
+import { quoteBody } from "./quote-body";
 import { quoteView, type QuoteView } from "./quote-view";
-import { LAYOUTS, sheet } from "./sheet";
+import { LAYOUTS, mastheadExtent, sheet } from "./sheet";
 import type { PrintableDocument, PrintEngine } from "./types";
 
 export interface QuoteDocumentInput {
@@ -27,15 +22,24 @@ export interface QuoteDocumentInput {
   now: Date;
 }
 
+/** A client's address and contacts share a line up to this many characters. */
+const ONE_DETAIL_LINE = 52;
+
 function mastheadOf(view: QuoteView, logo: string | null): Masthead {
   const { name, address, contacts } = view.client;
+  const apart = present(address, contacts.join(" · "));
+  const together = apart.join(" · ");
   return {
     brand: view.brand,
     logo: readLogo(logo),
     title: "Orçamento",
     label: view.label,
     stamp: view.paid && (view.paid.on ? `Pago em ${view.paid.on}` : "Pago"),
-    party: { role: "Cliente", name, details: present(address, contacts.join(" · ")) },
+    party: {
+      role: "Cliente",
+      name,
+      details: together.length > ONE_DETAIL_LINE ? apart : present(together),
+    },
     facts: [
       { label: "Emitido em", text: view.issuedOn },
       { label: "Válido até", text: view.validUntil },
@@ -43,45 +47,22 @@ function mastheadOf(view: QuoteView, logo: string | null): Masthead {
   };
 }
 
-/** Every line and all that follows, in order. The total never leaves the last line. */
-function flowOf(lines: Block[], view: QuoteView, { signature, link }: QuoteDocumentInput): Block[] {
-  const total = totalBlock({
-    label: "Total",
-    amount: view.total,
-    inWords: view.totalInWords,
-    adjustments: view.adjustments,
-  });
-  const pix = pixBlock(view);
-  return withSolidEnding([
-    ...lines.map((line, index) => (index === lines.length - 1 ? joined(line, total) : line)),
-    ...termBlocks(view.terms, view.notes),
-    ...(pix ? [pix] : []),
-    acceptanceBlock(view, signature, link),
-  ]);
-}
-
-export function quoteDocument(input: QuoteDocumentInput, engine: PrintEngine): PrintableDocument {
-  const { quote, user, logo, now } = input;
+export function quoteDocument(
+  { quote, user, logo, signature, link, now }: QuoteDocumentInput,
+  engine: PrintEngine,
+): PrintableDocument {
   const view = quoteView(quote, user, now);
   const layout = LAYOUTS[(quote.issuer ?? user).pdfLayout];
-  const lines = view.groups.flatMap((group, index) =>
-    lineBlocks(group, layout.descriptionWidth, index === 0 ? layout.mastheadHeight : 0),
-  );
-  const flow = flowOf(lines, view, input);
-  const height = layout.mastheadHeight + view.groups.length * GROUP_HEADING_HEIGHT + heightOf(flow);
-  // Each group takes its own lines off the front of the flow; what is left follows the tables.
-  const tables = view.groups.map((group) =>
-    groupTable(group, flow.splice(0, group.lines.length), engine),
-  );
+  const masthead = mastheadOf(view, logo);
+  const body = quoteBody(view, {
+    layout,
+    engine,
+    masthead: mastheadExtent(layout, engine, masthead),
+    signature,
+    link,
+  });
   return {
-    html: sheet({
-      layout,
-      engine,
-      masthead: mastheadOf(view, logo),
-      spacing: spacingFor(height),
-      styles: columnWidths(view.groups),
-      body: [tables, flow.map(kept)],
-    }),
+    html: sheet(layout, engine, masthead, body),
     fileName: pdfFileName("Orçamento", numberOrReference(quote), view.client.name),
   };
 }

@@ -6,24 +6,33 @@ import { bold } from "./layouts/bold";
 import { classic } from "./layouts/classic";
 import type { Layout } from "./layouts/layout";
 import { minimal } from "./layouts/minimal";
-import type { Spacing } from "./pagination";
+import type { Extent } from "./pagination";
 import { paletteCss } from "./palette";
 import { PAGE_MARGINS_PT, PAPER_PX } from "./paper";
 import type { PrintEngine } from "./types";
 
 export const LAYOUTS: Record<PdfLayout, Layout> = { classic, bold, minimal };
 
-interface Sheet {
-  layout: Layout;
-  engine: PrintEngine;
-  masthead: Masthead;
-  spacing: Spacing;
+export interface SheetBody {
+  content: Content;
   styles?: Html;
-  body: Content;
+  /** In CSS pixels, as is the air: the unit of vertical gaps. */
+  fontSize: number;
+  air: number;
 }
 
 const { top, bottom } = PAGE_MARGINS_PT;
+const PX_PER_PT = 4 / 3;
 const LONGEST_RUNNING_NAME = 56;
+
+/** iOS gives every page the same margins, so nothing bleeds there. */
+const bleedsOn = (engine: PrintEngine, layout: Layout) => layout.bleeds && engine === "chromium";
+
+/** How much of the first page's text area the masthead takes. */
+export function mastheadExtent(layout: Layout, engine: PrintEngine, masthead: Masthead): Extent {
+  const { height, gaps } = layout.mastheadExtent(masthead);
+  return { height: height - (bleedsOn(engine, layout) ? top * PX_PER_PT : 0), gaps };
+}
 
 function shortened(name: string): string {
   const characters = [...name];
@@ -32,7 +41,7 @@ function shortened(name: string): string {
 }
 
 /** Chromium before 131 ignores the margin boxes, and prints the pages without a footer. */
-const chromiumPages = (footer: string, bleeds: boolean) => css`
+const chromiumPages = (footer: string, { gutter, bleeds }: Layout) => css`
   @page {
     size: A4;
     margin: ${top}pt 0 ${bottom}pt;
@@ -44,12 +53,13 @@ const chromiumPages = (footer: string, bleeds: boolean) => css`
     color: var(--muted);
     @bottom-left {
       content: ${cssString(footer)};
-      width: 80%;
-      padding-left: 52px;
+      padding-left: ${gutter}px;
+      white-space: nowrap;
     }
     @bottom-right {
       content: "Página " counter(page) " de " counter(pages);
-      padding-right: 52px;
+      padding-right: ${gutter}px;
+      white-space: nowrap;
     }
   }
   ${
@@ -94,18 +104,31 @@ const ON_SCREEN = css`
 `;
 
 /** The whole HTML file around a document's body: the same for the preview and for print. */
-export function sheet({ layout, engine, masthead, spacing, styles, body }: Sheet): string {
+export function sheet(
+  layout: Layout,
+  engine: PrintEngine,
+  masthead: Masthead,
+  body: SheetBody,
+): string {
   const { brand, title, label } = masthead;
-  const bleeds = engine === "chromium" && layout.bleeds === true;
   const pages =
     engine === "webkit"
       ? WEBKIT_PAGES
-      : chromiumPages(`${shortened(brand.name)} · ${title} ${label}`, bleeds);
+      : chromiumPages(`${shortened(brand.name)} · ${title} ${label}`, layout);
+  const measures = css`
+    body {
+      --air: ${body.air}px;
+      --text: ${body.fontSize}px;
+      --gutter: ${layout.gutter}px;
+      --rail: ${layout.rail}px;
+    }
+  `;
   const allStyles = [
     paletteCss(brand.colorHex),
+    measures,
     BASE_STYLES,
     layout.styles,
-    styles,
+    body.styles,
     pages,
     ON_SCREEN,
   ];
@@ -119,9 +142,9 @@ export function sheet({ layout, engine, masthead, spacing, styles, body }: Sheet
         <title>${title} ${label} · ${brand.name}</title>
         <style>${allStyles}</style>
       </head>
-      <body class="${spacing} ${bleeds && "bleeds"}">
+      <body class="${bleedsOn(engine, layout) && "bleeds"}">
         ${layout.masthead(masthead)}
-        <main>${body}</main>
+        <main>${body.content}</main>
       </body>
     </html>`.markup;
 }

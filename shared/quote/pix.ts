@@ -1,6 +1,7 @@
 import { pixPayload } from "../brazil/pix";
 import type { Quote } from "../model/quote";
 import type { Profile } from "../model/user";
+import { isExpired } from "./validity";
 
 export type PixPayee = Pick<Profile, "pixKey" | "businessName" | "city">;
 
@@ -11,4 +12,9 @@ export function pixPayloadOf(
 ): string | null {
   if (!quote.pixEnabled || !pixKey) return null;
   return pixPayload({ key: pixKey, name: businessName, city, cents: quote.total });
+}
+
+/** The public page offers Pix until the quote is paid, rejected or expired. */
+export function takesPayment(quote: Quote, now: Date): boolean {
+  return !quote.paid && quote.status !== "rejected" && !isExpired(quote, now);
 }

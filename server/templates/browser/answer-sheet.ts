@@ -20,14 +20,18 @@ export function wireAnswerSheet(
   const sheet = find<HTMLDialogElement>(`#${answer}`);
   const form = find("form", sheet);
   const confirm = find<HTMLButtonElement>("[type=submit]", sheet);
+  const problem = find(".problem", sheet);
   const { retry = "", badSignature = "" } = form.dataset;
   const showProblem = (message: string) => {
-    find(".problem", sheet).textContent = message;
+    problem.textContent = message;
     confirm.disabled = false;
   };
 
   find(`[data-opens=${answer}]`).addEventListener("click", () => sheet.showModal());
   find("[data-closes]", sheet).addEventListener("click", () => sheet.close());
+  form.addEventListener("pointerdown", ({ target }) => {
+    if (target instanceof HTMLCanvasElement) problem.textContent = "";
+  });
   form.addEventListener("submit", async (event) => {
     event.preventDefault();
     const body = readAnswer();

@@ -61,6 +61,8 @@ export function signatureField(
     context.fillText(typedName.value.trim(), width / 2, height * 0.7, width * 0.86);
   }
 
+  // Chrome would take a quick last stroke for a fling, and swallow the next tap to stop it.
+  canvas.addEventListener("touchmove", (event) => event.preventDefault(), { passive: false });
   new ResizeObserver(repaint).observe(canvas);
   typedName.addEventListener("input", repaint);
   clear.addEventListener("click", () => {

@@ -1,25 +1,51 @@
 import { css, html, type Html } from "../html";
-import { joined, kept, TALLEST_WHOLE, textHeight, type Block } from "../pagination";
-import type { GroupView, LineView } from "../quote-view";
+import { textWidth, type Layout } from "../layouts/layout";
+import { kept, lineHeight, linesOf, TALLEST_WHOLE, type Block } from "../pagination";
+import type { GroupView, LineView, QuoteView } from "../quote-view";
 import type { PrintEngine } from "../types";
 
-export const GROUP_HEADING_HEIGHT = 42;
-const ROW_PADDING = 12;
-const SUBTOTAL_HEIGHT = 26;
+/** In CSS pixels. */
+interface Columns {
+  fontSize: number;
+  description: number;
+  quantity: number;
+  price: number;
+  total: number;
+}
+
+const ROW_PADDING = 13;
+const DIGIT_WIDTH_EM = 0.57;
+/** A unit longer than this wraps. */
+const LONGEST_QUANTITY = 14;
 
 /** The figures' columns are as wide as their longest entry, which leaves the rest to the words. */
-export function columnWidths(groups: GroupView[]): Html {
+export function columnsFor(
+  { groups, adjustments }: QuoteView,
+  layout: Layout,
+  fontSize: number,
+): Columns {
   const lines = groups.flatMap((group) => group.lines);
-  const widest = (texts: (string | null)[]) => Math.max(...texts.map((text) => text?.length ?? 0));
-  const totals = [...lines.map((line) => line.total), ...groups.map((group) => group.subtotal)];
-  return css`
-    :root {
-      --quantity-length: ${Math.min(14, widest(lines.map((line) => line.quantity)))};
-      --price-length: ${widest(lines.map((line) => line.unitPrice))};
-      --total-length: ${widest(totals)};
-    }
-  `;
+  const widest = (texts: string[]) =>
+    Math.ceil(DIGIT_WIDTH_EM * fontSize * Math.max(...texts.map(({ length }) => length)));
+  const quantity = 20 + widest(lines.map((line) => line.quantity.slice(0, LONGEST_QUANTITY)));
+  const price = 24 + widest(lines.map((line) => line.unitPrice));
+  const total =
+    22 + widest([...lines.map((line) => line.total), ...adjustments.map(({ text }) => text)]);
+  const description = textWidth(layout) - quantity - price - total;
+  return { fontSize, description, quantity, price, total };
 }
+
+export const columnStyles = ({ quantity, price, total }: Columns) => css`
+  .quantity {
+    width: ${quantity}px;
+  }
+  .price {
+    width: ${price}px;
+  }
+  .line-total {
+    width: ${total}px;
+  }
+`;
 
 // "3 un × R$ 30,00" needs no column heading, which iOS does not repeat on later pages.
 const row = ({ description, quantity, unitPrice, total }: LineView) =>
@@ -30,58 +56,58 @@ const row = ({ description, quantity, unitPrice, total }: LineView) =>
     <p class="line-total">${total}</p>
   </div>`;
 
-const subtotalRow = ({ title, subtotal }: GroupView) =>
-  html`<div class="row subtotal">
-    <p>Subtotal de ${title.toLowerCase()}</p>
-    <p class="line-total">${subtotal}</p>
-  </div>`;
-
-const heading = ({ title }: GroupView) =>
+const heading = ({ title, subtotal }: GroupView) =>
   html`<div class="row group-heading">
-    <h2 class="description">${title}</h2>
+    <div class="description">
+      <h2>${title}</h2>
+      ${subtotal && html`<p class="subtotal"><span>Subtotal</span> <b>${subtotal}</b></p>`}
+    </div>
     <p class="quantity label">Qtd.</p>
     <p class="price label">Unitário</p>
     <p class="line-total label">Total</p>
   </div>`;
 
 /**
- * One block for each line, the last with the group's subtotal. `above` is what shares a page with
- * the first line: a line too tall for the rest of it splits, rather than leave that page bare.
+ * One block for each line. `above` is what shares a page with the first line: one that is too
+ * tall for the rest of it splits, rather than leave that page bare.
  */
-export function lineBlocks(group: GroupView, charactersPerLine: number, above: number): Block[] {
+export function lineBlocks(group: GroupView, columns: Columns, above: number): Block[] {
   return group.lines.map((line, index) => {
-    const height = ROW_PADDING + textHeight(line.description, charactersPerLine);
+    const lines = Math.max(
+      linesOf(line.description, columns.description, columns.fontSize),
+      Math.ceil(line.quantity.length / LONGEST_QUANTITY),
+    );
+    const height = ROW_PADDING + lineHeight(columns.fontSize) * lines;
     const splits = height + (index === 0 ? above : 0) > TALLEST_WHOLE;
-    const block = { content: row(line), height, splits };
-    if (!group.subtotal || index < group.lines.length - 1) return block;
-    return joined(block, { content: subtotalRow(group), height: SUBTOTAL_HEIGHT });
+    return { content: row(line), height, gaps: 2, splits };
   });
 }
+
+const tableRow = ({ content, splits }: Block) =>
+  html`<tr class="${!splits && "keep"}">
+    <td>${content}</td>
+  </tr>`;
 
 /**
  * Chromium repeats a table's head on every page, and keeps it with the first row. WebKit does
  * neither and splits table rows, so there the heading is part of the first line's block.
  */
 export function groupTable(group: GroupView, blocks: Block[], engine: PrintEngine): Html {
+  const classes = group.lines.length === 1 ? "group single" : "group";
   if (engine === "webkit") {
     const headed = blocks.map((block, index) =>
       index === 0 ? { ...block, content: [heading(group), block.content] } : block,
     );
-    return html`<div class="group">${headed.map(kept)}</div>`;
+    return html`<div class="${classes}">${headed.map(kept)}</div>`;
   }
-  return html`<table class="group">
+  return html`<table class="${classes}" role="presentation">
     <thead>
       <tr>
         <th>${heading(group)}</th>
       </tr>
     </thead>
     <tbody>
-      ${blocks.map(
-        ({ content, splits }) =>
-          html`<tr class="${splits ? "splits" : "keep"}">
-            <td>${content}</td>
-          </tr>`,
-      )}
+      ${blocks.map(tableRow)}
     </tbody>
   </table>`;
 }

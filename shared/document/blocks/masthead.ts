@@ -1,6 +1,7 @@
 import type { BrandView } from "../brand-view";
 import { html } from "../html";
 import type { Logo } from "../logo";
+import { linesOf } from "../pagination";
 import type { Field } from "../quote-view";
 
 /** What heads a quote or a receipt. Each layout arranges these parts in its own way. */
@@ -22,6 +23,16 @@ const VERY_LONG_NAME = 64;
 function lengthClass({ length }: string): string {
   if (length > VERY_LONG_NAME) return "very-long";
   return length > LONG_NAME ? "long" : "";
+}
+
+/** What long or many texts add to a masthead's height, given the width left for the party. */
+export function extraHeight({ brand, party: { name, details } }: Masthead, width: number): number {
+  const lines =
+    details.reduce((sum, text) => sum + linesOf(text, width, 13), 0) +
+    (linesOf(name, width, 16) - 1) +
+    (linesOf(brand.name, 320, 18) - 1) +
+    (linesOf(brand.tagline, 320, 14) - 1);
+  return 18 * lines;
 }
 
 export const mark = ({ logo, brand }: Masthead) =>

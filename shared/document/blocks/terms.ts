@@ -1,13 +1,15 @@
 import { html } from "../html";
-import { TALLEST_WHOLE, textHeight, type Block } from "../pagination";
+import { textWidth, type Layout } from "../layouts/layout";
+import { lineHeight, linesOf, TALLEST_WHOLE, type Block } from "../pagination";
 import type { Field } from "../quote-view";
 
-const FULL_LINE = 90;
-const LABEL_AND_GAP = 36;
-/** A field taller than this in a shared column gets the page's width to itself. */
-const TALLEST_IN_COLUMN = 4 * 19;
+const COLUMN_GAP = 24;
+/** A field that would need more lines than this beside others gets a row to itself. */
+const MOST_LINES_IN_COLUMN = 4;
 /** Longer notes run on over a page break, as prose does. */
 const TALLEST_WHOLE_NOTES = 200;
+const LABEL_ABOVE = { height: 37, gaps: 3 };
+const LABEL_IN_RAIL = { height: 6, gaps: 1 };
 
 const term = ({ label, text }: Field) =>
   html`<div class="term">
@@ -15,33 +17,35 @@ const term = ({ label, text }: Field) =>
     <p class="prose">${text}</p>
   </div>`;
 
-function wide(field: Field, tallestWhole: number): Block {
-  const height = LABEL_AND_GAP + textHeight(field.text, FULL_LINE);
-  return {
-    content: html`<div class="terms">${term(field)}</div>`,
-    height,
-    splits: height > tallestWhole,
+/** Short terms and notes share a row; long ones, and all in a rail, follow one another. */
+export function termBlocks(
+  terms: Field[],
+  notes: string,
+  layout: Layout,
+  fontSize: number,
+): Block[] {
+  const remarks = { label: "Observações", text: notes };
+  const linesAcross = (fields: Field[]) => {
+    const width = (textWidth(layout) + COLUMN_GAP) / fields.length - COLUMN_GAP;
+    return Math.max(...fields.map(({ text }) => linesOf(text, width, fontSize)));
   };
-}
 
-/** The fields side by side, or null if one is too long for its column. */
-function inColumns(fields: Field[]): Block[] | null {
-  if (fields.length === 0) return [];
-  const tallest = Math.max(
-    ...fields.map(({ text }) => textHeight(text, FULL_LINE / fields.length)),
-  );
-  if (tallest > TALLEST_IN_COLUMN) return null;
-  const content = html`<div class="terms columns">${fields.map(term)}</div>`;
-  return [{ content, height: LABEL_AND_GAP + tallest }];
-}
+  const rows: Field[][] = [];
+  for (const field of notes ? [...terms, remarks] : terms) {
+    const row = rows[rows.length - 1];
+    if (row && !layout.rail && linesAcross([...row, field]) <= MOST_LINES_IN_COLUMN)
+      row.push(field);
+    else rows.push([field]);
+  }
 
-/** Short terms and notes share a row; long ones follow one another. */
-export function termBlocks(terms: Field[], notes: string): Block[] {
-  const noteFields = notes ? [{ label: "Observações", text: notes }] : [];
-  return (
-    inColumns([...terms, ...noteFields]) ?? [
-      ...(inColumns(terms) ?? terms.map((field) => wide(field, TALLEST_WHOLE))),
-      ...noteFields.map((field) => wide(field, TALLEST_WHOLE_NOTES)),
-    ]
-  );
+  const label = layout.rail ? LABEL_IN_RAIL : LABEL_ABOVE;
+  return rows.map((fields) => {
+    const height = label.height + lineHeight(fontSize) * linesAcross(fields);
+    return {
+      content: html`<div class="terms ${fields.length > 1 && "columns"}">${fields.map(term)}</div>`,
+      height,
+      gaps: label.gaps,
+      splits: height > (fields.includes(remarks) ? TALLEST_WHOLE_NOTES : TALLEST_WHOLE),
+    };
+  });
 }

@@ -9,15 +9,19 @@ interface Total {
   adjustments?: Field[];
 }
 
-const BAR_HEIGHT = 84;
-const ADJUSTMENT_HEIGHT = 22;
+const BAR_HEIGHT = 82;
+const ADJUSTMENT_HEIGHT = 21;
 
 const adjustment = ({ label, text }: Field) =>
-  html`<p class="adjustment"><span>${label}</span><span>${text}</span></p>`;
+  html`<div class="row adjustment">
+    <p>${label}</p>
+    <p class="line-total">${text}</p>
+  </div>`;
 
 export function totalBlock({ label, amount, inWords, adjustments = [] }: Total): Block {
   return {
     height: BAR_HEIGHT + ADJUSTMENT_HEIGHT * adjustments.length,
+    gaps: 3,
     content: html`<div class="totals">
       ${adjustments.map(adjustment)}
       <div class="total">

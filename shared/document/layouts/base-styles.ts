@@ -1,7 +1,7 @@
 import { fontFace } from "../fonts/font-face";
 import { css } from "../html";
 
-// Vertical gaps are multiples of --air, which the document's spacing sets.
+// Vertical gaps are multiples of --air, which is chosen for each document to fill its page.
 const FOUNDATION = css`
   * {
     box-sizing: border-box;
@@ -15,8 +15,6 @@ const FOUNDATION = css`
     text-size-adjust: none;
   }
   body {
-    --air: 6px;
-    --gutter: 52px;
     padding: 0 var(--gutter);
     font:
       14px/19px Text,
@@ -28,11 +26,9 @@ const FOUNDATION = css`
     overflow-wrap: anywhere;
     text-rendering: geometricPrecision;
   }
-  body.airy {
-    --air: 9px;
-  }
-  body.tight {
-    --air: 3.5px;
+  main {
+    font-size: var(--text);
+    line-height: calc(var(--text) + 5px);
   }
   h1,
   h2,
@@ -52,11 +48,12 @@ const FOUNDATION = css`
     break-inside: avoid;
     page-break-inside: avoid;
   }
-  .follows,
+  /* Where blocks could not be joined, Chromium carries the end of the long one over. */
+  main > .long + .keep,
   tbody tr:first-child {
     break-before: avoid;
   }
-  h2,
+  .term h2,
   thead {
     break-after: avoid;
   }
@@ -67,6 +64,7 @@ const FOUNDATION = css`
   }
   .label {
     font-size: 10.5px;
+    line-height: 19px;
     font-weight: 600;
     letter-spacing: 0.07em;
     text-transform: uppercase;
@@ -118,7 +116,10 @@ const MASTHEAD = css`
     max-height: 58px;
   }
   .logo.on-dark.wide img {
-    max-height: 32px;
+    max-height: 40px;
+  }
+  .logo.on-dark.wide {
+    padding: 6px 10px;
   }
   .monogram {
     width: 68px;
@@ -215,60 +216,61 @@ const LINES = css`
     font-variant-numeric: tabular-nums;
   }
   .quantity {
-    width: max(56px, 16px + var(--quantity-length) * 8px);
     padding-left: 12px;
-  }
-  .price {
-    width: calc(32px + var(--price-length) * 8px);
-  }
-  .line-total {
-    width: calc(26px + var(--total-length) * 8.4px);
   }
   .price,
   .line-total {
     white-space: nowrap;
   }
+  /* Should a figure outgrow its column, it grows to the left. */
+  .line-total {
+    display: flex;
+    justify-content: flex-end;
+  }
   .line .quantity,
   .line .price {
-    font-size: 13px;
+    font-size: 0.93em;
     color: var(--muted);
   }
   .price span {
     float: left;
-    margin-left: 12px;
+    margin-left: 10px;
   }
   .line .line-total {
     font-weight: 600;
   }
+  .group-heading .description {
+    display: flex;
+    align-items: baseline;
+    gap: 14px;
+    white-space: nowrap;
+  }
   .subtotal {
-    padding-top: var(--air);
-    font-size: 12.5px;
+    font-size: 0.9em;
     color: var(--muted);
+  }
+  .subtotal b {
+    color: var(--ink);
   }
   .totals {
     padding-top: calc(var(--air) * 2);
   }
   .adjustment {
-    display: flex;
-    justify-content: space-between;
-    width: 264px;
-    margin-left: auto;
-    line-height: 22px;
-    font-variant-numeric: tabular-nums;
+    line-height: 21px;
   }
   .total {
     display: flex;
     align-items: center;
     gap: 24px;
-    margin-top: var(--air);
+    margin-top: calc(var(--air) + 2px);
   }
   .total-caption {
     flex: 1;
     min-width: 0;
   }
   .in-words {
-    font-size: 13px;
-    line-height: 17px;
+    font-size: 0.93em;
+    line-height: 1.3;
   }
   .total-amount {
     white-space: nowrap;
@@ -278,15 +280,14 @@ const LINES = css`
 const CLOSING = css`
   .terms {
     padding-top: calc(var(--air) * 3);
-    font-size: 13.5px;
   }
   .columns {
     display: flex;
     gap: 0 24px;
   }
   .columns .term {
-    flex: 1 1 auto;
-    min-width: 18%;
+    flex: 1;
+    min-width: 0;
   }
   .pix {
     display: flex;
@@ -313,19 +314,21 @@ const CLOSING = css`
   }
   .pix-hint {
     margin: 10px 0 3px;
-    font-size: 12px;
+    font-size: 0.86em;
     color: var(--muted);
   }
-  .pix-code {
-    width: 100%;
+  .one-line {
+    max-width: 100%;
     height: 14px;
     overflow: visible;
   }
-  .pix-code text {
+  /* PDF readers infer spaces from gaps, and would miss a squeezed one. */
+  .one-line text {
     font-size: 9px;
+    word-spacing: 4px;
     font-kerning: none;
     white-space: pre;
-    fill: var(--ink);
+    fill: var(--muted);
   }
   .acceptance {
     display: flex;
@@ -339,8 +342,8 @@ const CLOSING = css`
     min-width: 0;
   }
   .statement {
-    font-size: 12.5px;
-    line-height: 17px;
+    font-size: 13px;
+    line-height: 18px;
     color: var(--muted);
   }
   .online {
@@ -351,13 +354,7 @@ const CLOSING = css`
   }
   .online b {
     display: block;
-    font-size: 15px;
-  }
-  .online span {
-    display: block;
-    font-size: 10px;
-    line-height: 14px;
-    color: var(--muted);
+    font-size: 1.1em;
   }
   .signature {
     flex: none;
@@ -389,21 +386,20 @@ const CLOSING = css`
 `;
 
 const RECEIPT = css`
-  .declaration {
-    padding-top: calc(var(--air) * 4);
+  .declaration,
+  .discharge,
+  .signed {
     font-size: 17px;
     line-height: 27px;
+  }
+  .declaration {
+    padding-top: calc(var(--air) * 4);
   }
   .purpose {
     margin: 16px 0;
     padding: 2px 0 2px 16px;
     border-left: 3px solid var(--fill);
-    font-size: 15px;
     line-height: 22px;
-  }
-  .discharge {
-    font-size: 17px;
-    line-height: 27px;
   }
   .signed {
     padding-top: calc(var(--air) * 4);

@@ -1,13 +1,23 @@
-import { businessDetails, businessName, facts, mark, party, stamp } from "../blocks/masthead";
+import {
+  businessDetails,
+  businessName,
+  extraHeight,
+  facts,
+  mark,
+  party,
+  stamp,
+} from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
 
 /** A painted van: a band of the brand from edge to edge, heavy capitals and solid blocks. */
 export const bold: Layout = {
-  mastheadHeight: 230,
-  descriptionWidth: 48,
+  gutter: 52,
+  rail: 0,
   bleeds: true,
+  mastheadExtent: (parts) => ({ height: 264 + extraHeight(parts, 440), gaps: 9 }),
+  groupHeading: { height: 44, gaps: 2 },
   masthead: (parts) =>
     html`<header>
       <div class="band">
@@ -29,7 +39,6 @@ export const bold: Layout = {
   styles: css`
     ${fontFace("Display", 800, "archivo")}
     body {
-      --gutter: 44px;
       --name-size: 23px;
     }
     h1,
@@ -43,15 +52,18 @@ export const bold: Layout = {
       font-weight: 800;
     }
     header {
-      --inset: 24px;
-      margin-bottom: var(--air);
+      --inset: 20px;
+      overflow: hidden;
+      margin: 0 -20px var(--air);
+      border-radius: 10px;
     }
     .bleeds header {
       --inset: var(--gutter);
       margin: calc(-1 * var(--top, 0px)) calc(-1 * var(--gutter)) var(--air);
+      border-radius: 0;
     }
     .band {
-      padding: calc(var(--air) * 2 + 18px) var(--inset) calc(var(--air) * 2 + 2px);
+      padding: calc(var(--air) * 2 + 20px) var(--inset) calc(var(--air) * 2 + 2px);
       color: var(--onFill);
       background: var(--fill);
     }
@@ -140,24 +152,18 @@ export const bold: Layout = {
       font-weight: 600;
     }
     .group-heading {
-      margin-top: calc(var(--air) * 2);
+      margin: calc(var(--air) * 2 + 2px) -14px 0;
       padding: 5px 14px;
       border-radius: 6px;
       background: var(--tint);
     }
     .group-heading h2 {
-      font-size: 15px;
+      font-size: 1.07em;
       letter-spacing: 0.02em;
       text-transform: uppercase;
       color: var(--accent);
     }
-    .line,
-    .subtotal,
-    .adjustment {
-      margin-right: 14px;
-    }
     .line {
-      margin-left: 14px;
       border-bottom: 1px solid var(--rule);
     }
     .total {
@@ -165,7 +171,7 @@ export const bold: Layout = {
       gap: 0;
     }
     .total-caption {
-      padding: 12px 18px;
+      padding: 12px 14px;
       border-radius: 10px 0 0 10px;
       color: #fff;
       background: var(--deep);
@@ -185,16 +191,18 @@ export const bold: Layout = {
       color: var(--onFill);
       background: var(--fill);
     }
-    .terms,
-    .acceptance {
-      margin: 0 14px;
+    /* Filled blocks reach into the margins, so that all text keeps one edge. */
+    .total,
+    .pix {
+      margin-left: -14px;
+      margin-right: -14px;
     }
     .term .label,
     .acceptance .label {
       color: var(--accent);
     }
     .pix {
-      padding-right: 14px;
+      padding-right: 10px;
       border: 4px solid var(--tint);
       border-radius: 10px;
       background: var(--tint);

@@ -1,12 +1,26 @@
-import { businessDetails, businessName, facts, mark, party, stamp } from "../blocks/masthead";
+import {
+  businessDetails,
+  businessName,
+  extraHeight,
+  facts,
+  mark,
+  party,
+  stamp,
+} from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
 
 /** A letterhead: serif headings, a double rule, ruled lines and one bar of colour. */
 export const classic: Layout = {
-  mastheadHeight: 200,
-  descriptionWidth: 52,
+  gutter: 52,
+  rail: 0,
+  bleeds: false,
+  mastheadExtent: (parts) => ({
+    height: (parts.logo?.shape === "wide" ? 215 : 168) + extraHeight(parts, 440),
+    gaps: 4,
+  }),
+  groupHeading: { height: 47, gaps: 3 },
   masthead: (parts) =>
     html`<header>
       <div class="letterhead">
@@ -93,11 +107,11 @@ export const classic: Layout = {
       text-align: right;
     }
     .group-heading {
-      padding: calc(var(--air) * 2 + 2px) 0 3px;
+      padding: calc(var(--air) * 3) 0 3px;
       border-bottom: 1px solid var(--ink);
     }
     .group-heading h2 {
-      font-size: 20px;
+      font-size: 1.45em;
       line-height: 22px;
       color: var(--accent);
     }
@@ -113,8 +127,8 @@ export const classic: Layout = {
       color: inherit;
     }
     .in-words {
-      font-size: 16px;
-      line-height: 18px;
+      font-size: 1.15em;
+      line-height: 1.1;
       font-style: italic;
     }
     .total-amount {

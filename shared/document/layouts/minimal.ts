@@ -1,12 +1,23 @@
-import { businessDetails, businessName, facts, mark, party, stamp } from "../blocks/masthead";
+import {
+  businessDetails,
+  businessName,
+  extraHeight,
+  facts,
+  mark,
+  party,
+  stamp,
+} from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
 
 /** An architect's sheet: labels in a rail at the left, large light type, and hardly any ink. */
 export const minimal: Layout = {
-  mastheadHeight: 210,
-  descriptionWidth: 38,
+  gutter: 52,
+  rail: 132,
+  bleeds: false,
+  mastheadExtent: (parts) => ({ height: 190 + extraHeight(parts, 340), gaps: 7 }),
+  groupHeading: { height: 18, gaps: 3 },
   masthead: (parts) =>
     html`<header>
       <div class="top ${parts.logo?.shape}">
@@ -24,13 +35,12 @@ export const minimal: Layout = {
   styles: css`
     ${fontFace("Text", 300, "interLight")}
     body {
-      --rail: 132px;
       --name-size: 18px;
     }
     .label,
     .group-heading h2,
     .number {
-      font-size: 13px;
+      font-size: calc(var(--text) - 1px);
       font-weight: 600;
       letter-spacing: 0;
       text-transform: none;
@@ -49,18 +59,23 @@ export const minimal: Layout = {
       display: flex;
       align-items: center;
     }
+    /* A wide logo outgrows the rail, so it faces the name across the page. */
+    .top.wide {
+      display: grid;
+      grid-template-columns: auto 1fr;
+      gap: 0 32px;
+      text-align: right;
+    }
     .top.wide .mark {
-      order: 1;
+      grid-row: span 2;
       width: auto;
     }
     .top.wide .brand {
-      order: 2;
+      justify-content: flex-end;
     }
-    .top.wide .business-details {
-      order: 3;
-    }
-    .top.wide .mark {
-      margin-right: 24px;
+    .top.wide .business-details span {
+      display: inline-block;
+      margin-left: 12px;
     }
     .logo {
       display: inline-block;
@@ -75,7 +90,7 @@ export const minimal: Layout = {
       max-height: 68px;
     }
     .logo.wide img {
-      max-width: 190px;
+      max-width: 240px;
     }
     .monogram {
       width: 56px;
@@ -123,7 +138,6 @@ export const minimal: Layout = {
       gap: 28px;
     }
     .party,
-    .term,
     .acceptance-text {
       display: flex;
       align-items: baseline;
@@ -132,6 +146,7 @@ export const minimal: Layout = {
       text-align: right;
     }
     .fact .label {
+      font-size: 13px;
       font-weight: 400;
       color: var(--muted);
     }
@@ -147,15 +162,25 @@ export const minimal: Layout = {
       border-top: 1px solid var(--rule);
       padding-top: 3px;
     }
-    .group-heading h2 {
+    .group-heading .description {
+      display: block;
       position: absolute;
       top: calc(var(--air) + 3px);
+    }
+    .subtotal b {
+      font-weight: 400;
+      color: inherit;
+    }
+    .subtotal span {
+      display: none;
+    }
+    .single .line {
+      min-height: calc(var(--air) + 38px);
     }
     .group-heading .label {
       display: none;
     }
-    .line,
-    .subtotal {
+    .line {
       margin-left: var(--rail);
     }
     .line {
@@ -163,9 +188,6 @@ export const minimal: Layout = {
     }
     .line .line-total {
       font-weight: 400;
-    }
-    .subtotal {
-      padding-top: 2px;
     }
     .total {
       align-items: flex-start;
@@ -191,18 +213,23 @@ export const minimal: Layout = {
       font-weight: 300;
       letter-spacing: -0.03em;
     }
+    .totals {
+      padding-bottom: var(--air);
+    }
     .terms {
-      padding-top: calc(var(--air) * 2);
+      padding-top: var(--air);
     }
-    .columns {
-      display: block;
+    /* Not a flex box, which WebKit would not break over pages. */
+    .term h2 {
+      float: left;
+      line-height: inherit;
     }
-    .term + .term {
-      padding-top: calc(var(--air) * 0.7);
+    .term p {
+      margin-left: var(--rail);
     }
     .pix {
       gap: 0;
-      margin-top: calc(var(--air) * 2);
+      margin: calc(var(--air) * 2) 0 calc(var(--air) * -1);
     }
     .qr {
       margin-left: -9px;
@@ -211,19 +238,20 @@ export const minimal: Layout = {
       margin-left: -18px;
     }
     .pix h2 {
-      font-size: 15px;
+      font-size: 1.07em;
       font-weight: 600;
     }
     .acceptance {
       gap: 24px;
+      margin-top: calc(var(--air) * 2);
       padding-top: calc(var(--air) * 2);
       border-top: 1px solid var(--rule);
     }
     .signature {
       width: 224px;
     }
-    .online span {
-      font-size: 9px;
+    .acceptance-text > div {
+      min-width: 0;
     }
     .declaration,
     .discharge,

@@ -1,0 +1,34 @@
+import { createServer } from "node:http";
+
+export const NONCE = "c2FtcGxl";
+
+/**
+ * Serves one page under a strict Content-Security-Policy, records what the page posts, and answers
+ * each post with `status` (0 drops the connection).
+ */
+export async function startPageServer(images = {}) {
+  const state = { html: "", status: 200, loads: 0, posts: [] };
+  const server = createServer(async (request, response) => {
+    if (request.method === "POST") {
+      state.posts.push({
+        path: request.url,
+        body: JSON.parse(Buffer.concat(await request.toArray()).toString()),
+      });
+      if (state.status === 0) return request.socket.destroy();
+      return response.writeHead(state.status, { Connection: "close" }).end();
+    }
+    if (images[request.url]) return response.end(images[request.url]);
+    state.loads++;
+    response.writeHead(200, {
+      "Content-Type": "text/html",
+      "Content-Security-Policy": `default-src 'self'; img-src 'self' data:; script-src 'nonce-${NONCE}'; style-src 'nonce-${NONCE}'`,
+    });
+    response.end(state.html);
+  });
+  await new Promise((listening) => server.listen(0, "127.0.0.1", listening));
+  return {
+    state,
+    url: `http://127.0.0.1:${server.address().port}/page`,
+    close: () => new Promise((closed) => server.close(closed).closeAllConnections()),
+  };
+}
