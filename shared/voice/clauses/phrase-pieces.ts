@@ -83,7 +83,9 @@ const heading =
     const isLineHeading = name === "service" || name === "material";
     // "Material de pintura" and "material elétrico" are lines of their own.
     const isNamed =
-      ADJECTIVE.test(next.key) || (name === "material" && next.wordClass === "preposition");
+      ADJECTIVE.test(next.key) ||
+      next.wordClass === "talk" ||
+      (name === "material" && next.wordClass === "preposition");
     if (isLineHeading && isNamed) return undefined;
     const weak = isLineHeading && (article || (preposition !== "" && preposition !== "de"));
     const labelled = tokenAt(scene.tokens, match.to).pause > PAUSE.none;

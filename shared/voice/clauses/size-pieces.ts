@@ -95,15 +95,16 @@ function sizesOf(scene: Scene, from: number, numeral: Numeral): Piece[] {
   if (unit && MEASURING_UNITS.includes(unit)) {
     const isShortLength =
       unit === "m" && value < 3 && !Number.isInteger(value) && seam.previous.wordClass !== "work";
-    const score = usual
-      ? 3.6
-      : hangs
-        ? 2.8
-        : isShortLength
-          ? 2.2
-          : unit === "m" || unit === "L" || unit === "kg"
-            ? 1.5
-            : -1;
+    const score =
+      usual && unit !== "m"
+        ? 3.6
+        : hangs
+          ? 2.8
+          : isShortLength
+            ? 2.2
+            : unit === "m" || unit === "L" || unit === "kg"
+              ? 1.5
+              : -1;
     pieces.push(
       size(
         to + 1,

@@ -174,7 +174,7 @@ function candidateAt(
   const name = { from: start, to: endOfName(scene, start) };
   const score =
     cueWeight +
-    (title ? WEIGHT.title : 0) +
+    (title ? WEIGHT.title + (first.capitalised ? WEIGHT.capital : 0) : 0) +
     (from === 0 ? WEIGHT.opening : 0) +
     scoreName(scene, name);
   if (score < WEIGHT.enough) return undefined;

@@ -7,6 +7,7 @@ import type { PriceList } from "../knowledge/price-list";
 import { isAction, isGlue, isThing, PAUSE, type Range, tokenAt } from "../tokens/token";
 import type { LineValues, OpenLine } from "../types";
 import type { Entry } from "./entry";
+import { splitUnpriced } from "./lists";
 import { keepLedger } from "./ledger";
 import { isWithinLimits, type PricedLine, priceLine } from "./lines";
 
@@ -43,6 +44,7 @@ function isMeant(
       entry.terms.nouns.length > 1
     );
   const [head] = entry.words;
+  if (head?.wordClass === "term") return false;
   const namesWork =
     head !== undefined && (isAction(head) || isThing(head) || head.wordClass === "labour");
   if (entry.quantity !== undefined && (entry.quantity !== 1 || entry.unit)) return true;
@@ -75,7 +77,11 @@ export function compose(
   openLines: readonly OpenLine[],
 ): Composition {
   const clauses = groupClauses(steps);
-  const { entries, unplaced } = keepLedger(scene, clauses.statements, openLines);
+  const { entries, unplaced } = keepLedger(
+    scene,
+    clauses.statements.flatMap((statement) => splitUnpriced(scene, statement)),
+    openLines,
+  );
   const candidates = entries
     .filter((entry) => !entry.removed)
     .map((entry) => priceLine(entry, priceList));
@@ -85,7 +91,12 @@ export function compose(
 
   const chatter = new Set(
     clauses.prose.flatMap(({ pieces: run }) =>
-      run.some(({ meaning }) => meaning.type !== "prose") ? [] : run.map(({ from }) => from),
+      run.some(
+        ({ meaning }) =>
+          meaning.type !== "prose" && !(meaning.type === "term" && meaning.topic === "notes"),
+      )
+        ? []
+        : run.map(({ from }) => from),
     ),
   );
 

@@ -32,6 +32,12 @@ export function completeFrom(scene: Scene, entry: Entry, before: Entry): void {
   }
   // "Instalar o cooktop 100, a coifa 180".
   const seam = scene.seams[entry.from];
+  // "Trocar o reparo 110, e o reparo 58": what was worked on is now sold.
+  const isPart =
+    entry.words.length === 1 &&
+    before.words.slice(1).some((word) => word.singular === head?.singular);
+  if (isPart && !entry.announced && entry.kind === "service" && head?.wordClass === "work")
+    entry.kind = "material";
   if (!head || entry.announced || entry.words.some(isAction)) return;
   const isWorkedOn = head.wordClass === "fixture" || head.wordClass === "place";
   const isSold =

@@ -1,7 +1,11 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
+import { keySet } from "../tokens/keys";
 import { isAction, type Token } from "../tokens/token";
 import { PACKAGING_UNITS } from "../vocabulary/measures";
+
+/** Verbs that name a type of thing: "spot de embutir". */
+const TYPES = keySet("embutir sobrepor correr enrolar abrir lavar passar bater jantar estar");
 
 const isAmong = (units: readonly string[], unit: string | undefined) => units.includes(unit ?? "");
 
@@ -21,7 +25,10 @@ export function kindOf(
   if (isAction(head) || head.singular === "ponto" || unit === "ponto") return "service";
   if (words.some((word) => word.wordClass === "labour") && byTime) return "labour";
   if (isAmong(PACKAGING_UNITS, unit)) return "material";
-  if (words.some((word, at) => word.wordClass === "verb" && at === words.length - 1))
+  if (
+    head.wordClass !== "supply" &&
+    words.some((word) => word.wordClass === "verb" && !TYPES.has(word.key))
+  )
     return "service";
   if (heading?.name === "material") return "material";
   const isLaid = isAmong(["m", "m²"], unit) && /^(gesso|massa|drywall)$/.test(head.singular);

@@ -12,10 +12,13 @@ function joinNeighbours({ tokens }: Scene, passages: readonly Passage[]): Passag
   for (const passage of [...passages].sort((a, b) => a.from - b.from)) {
     const last = joined[joined.length - 1];
     const runsOn =
-      last?.subject === passage.subject &&
+      last !== undefined &&
+      (last.subject === passage.subject ||
+        (last.subject === "leftover" && passage.subject === "notes" && last.to === passage.from)) &&
       tokens.slice(last.to, passage.from).every(isGlue) &&
       tokens.slice(last.to, passage.from + 1).every(({ pause }) => pause < PAUSE.stop);
-    if (runsOn) last.to = Math.max(last.to, passage.to);
+    if (runsOn)
+      Object.assign(last, { subject: passage.subject, to: Math.max(last.to, passage.to) });
     else joined.push({ ...passage });
   }
   return joined;

@@ -3,47 +3,49 @@ export const FIRST_NAMES = `
   airton alan alberto alceu alcides aldo alessandra alessandro alex alexandre alfredo alice aline
   almir altair álvaro alzira amadeu amanda amauri amélia ana anderson andré andréa andreia andressa
   ângela angélica ângelo anselmo antônia antônio aparecida aparecido ari ariane aristides arlete
-  arlindo armando arnaldo arthur artur augusto aurélio aurora bárbara beatriz benedita benedito bento
-  berenice bernadete bernardo beta bete beth beto bia bianca breno bruna bruno cacilda caetano caio
-  camila carina carla carlão carlinhos carlos carmem carmen carol carolina caroline cássia cássio
-  catarina cátia cecília célia celina célio celso césar cibele cícera cícero cida cíntia clara
-  clarice cláudia claudete claudinei cláudio cléber cleide cleiton cleonice cleusa clóvis conceição
-  creuza cris cristiane cristiano cristina daiane dalva damião dani daniel daniela daniele danilo
-  darci davi david débora denílson denise diana diego dilma diogo dirce dirceu djalma dolores domingos
-  dora doralice dorival douglas dudu dulce éder edgar edilson edinaldo edite edmilson edna edson edu
-  eduarda eduardo edvaldo elaine elenice eliana eliane elias elisa elisabete elisângela eliseu eloá
-  elza emanuel emerson emília enzo érica erick érico ernesto estela ester eugênio eunice eva evaldo
-  evandro evelyn everaldo everton expedito ezequiel fabiana fabiano fábio fabíola fabrício fátima
-  felipe fernanda fernando filipe flávia flávio francine francisca francisco chico chica fred gabi
-  gabriel gabriela geni genivaldo george geraldo gerson getúlio gil gilberto gilda gilmar gilson
-  giovana giovani gisele gislaine glauber gláucia glória graça graziela guilherme gustavo hamilton
-  heitor helen helena hélio heloísa henrique hermes hilda horácio hugo humberto iara ícaro igor inácio
-  inês ingrid iolanda iracema iraci irene irineu íris isaac isabel isabela isadora isaías ismael
-  israel ítalo ivan ivana ivete ivo ivone ivonete jaci jacira jackson jaime jair jairo janaína
-  jandira jane janete jaqueline jean jefferson jeferson jennifer jéssica joana joão joaquim joel
-  joelma jonas jonathan jorge josé josefa josiane josias josué joyce juarez juca judite júlia juliana
-  juliano júlio júnior juraci jurandir jurema jussara karen karina kátia kauã keila kelly kevin kléber
-  laércio laís lara larissa laura lauro lázaro leandro leda leila lena léo leonardo leonel leonor
-  letícia lia lídia lígia lília lilian lindalva lívia lorena lourdes lourival luan luana lucas lúcia
-  luciana luciano luciene lucilene lucimara lúcio lurdes luís luísa luiz luiza luzia madalena magali
-  magda maicon maíra manoel manuel manuela mara marcela marcelo márcia márcio marco marcos margarete
-  margarida maria mariana marilda marilene marília marina marinalva marinês mário marisa maristela
-  marlene marli marlon marta mateus matheus matilde maura maurício mauro mayara meire melissa michel
-  michele michelle miguel milena milton miriam mirela moacir moisés mônica murilo nádia nair nanci
-  natália natanael nazaré neide nelson nestor neusa neuza nicolas nicole nilda nilo nilson nilton
-  nilza nivaldo noêmia norberto norma odair odete olavo olga olívia orlando oscar osmar osvaldo otávio
-  pablo paloma pâmela patrícia patrick paula paulinho paulo pedro pietro plínio poliana priscila
-  rafa rafael rafaela raimunda raimundo ramon raquel raul rebeca regiane regina reginaldo reinaldo
-  renan renata renato ricardo rita roberta roberto robson rodolfo rodrigo roger rogério romeu rômulo
-  ronaldo roque rosa rosana rosane rosângela rose roseli rosemary rosilene rubens rui rute ruth sabrina
-  samanta samara samuel sandra sandro sara sarah saulo sebastiana sebastião selma sérgio severina
-  severino sheila shirley sidney silas silvana sílvia sílvio simone sofia solange sônia soraia sueli
-  suellen susana suzana tadeu tainá taís talita tamires tânia tarcísio tatiana tatiane telma teresa
-  teresinha tereza terezinha thaís thiago tiago tião tomás toninho tonho túlio ubiratan ulisses
-  vagner valdeci valdemar valdir valdirene valentina valéria valmir valter vanda vanderlei vanessa
-  vânia vera verônica vicente victor vilma vinícius virgínia vítor vitória vivian viviane wagner
-  waldir wallace walter wanda wanderley washington wellington wesley william willian wilma wilson
-  yara yasmin yuri zé zeca zefa zélia zezé zilda zuleide zulmira`;
+  arlindo armando arnaldo arthur artur augusto aurélio aurora bárbara beatriz benedita benedito
+  bento berenice bernadete bernardo beta bete beth beto bia bianca breno bruna bruno cacilda caetano
+  caio camila carina carla carlão carlinhos carlos carmem carmen carol carolina caroline cássia
+  cássio catarina cátia cecília célia celina célio celso césar cibele cícera cícero cida cíntia
+  clara clarice cláudia claudete claudinei cláudio cléber cleide cleiton cleonice cleusa clóvis
+  conceição creuza cris cristiane cristiano cristina daiane dalva damião dani daniel daniela daniele
+  danilo darci davi david débora denílson denise diana diego dilma diogo dirce dirceu djalma dolores
+  domingos dora doralice dorival douglas dudu dulce éder edgar edilson edinaldo edite edmilson edna
+  edson edu eduarda eduardo edvaldo elaine elenice eliana eliane elias elisa elisabete elisângela
+  eliseu eloá elza emanuel emerson emília enzo érica erick érico ernesto estela ester eugênio eunice
+  eva evaldo evandro evelyn everaldo everton expedito ezequiel fabiana fabiano fábio fabíola
+  fabrício fátima felipe fernanda fernando filipe flávia flávio francine francisca francisco chico
+  chica fred gabi gabriel gabriela geni genivaldo george geraldo gerson getúlio gil gilberto gilda
+  gilmar gilson giovana giovani gisele gislaine glauber gláucia glória graça graziela guilherme
+  gustavo hamilton heitor helen helena hélio heloísa henrique hermes hilda horácio hugo humberto
+  iara ícaro igor inácio inês ingrid iolanda iracema iraci irene irineu íris isaac isabel isabela
+  isadora isaías ismael israel ítalo ivan ivana ivete ivo ivone ivonete jaci jacira jackson jaime
+  jair jairo janaína jandira jane janete jaqueline jean jefferson jeferson jennifer jéssica joana
+  joão joaquim joel joelma jonas jonathan jorge josé josefa josiane josias josué joyce juarez juca
+  judite júlia juliana juliano júlio júnior juraci jurandir jurema jussara karen karina kátia kauã
+  keila kelly kevin kléber laércio laís lara larissa laura lauro lázaro leandro leda leila lena léo
+  leonardo leonel leonor letícia lia lídia lígia lília lilian lindalva lívia lorena lourdes lourival
+  luan luana lucas lúcia luciana luciano luciene lucilene lucimara lúcio lurdes luís luísa luiz
+  luiza luzia madalena magali magda maicon maíra manoel manuel manuela mara marcela marcelo márcia
+  márcio marco marcos margarete margarida maria mariana marilda marilene marília marina marinalva
+  marinês mário marisa maristela marlene marli marlon marta mateus matheus matilde maura maurício
+  mauro mayara meire melissa michel michele michelle miguel milena milton miriam mirela moacir
+  moisés mônica murilo nádia nair nanci natália natanael nazaré neide nelson nestor neusa neuza
+  nicolas nicole nilda nilo nilson nilton nilza nivaldo noêmia norberto norma odair odete olavo olga
+  olívia orlando oscar osmar osvaldo otávio pablo paloma pâmela patrícia patrick paula paulinho
+  paulo pedro pietro plínio poliana priscila rafa rafael rafaela raimunda raimundo ramon raquel raul
+  rebeca regiane regina reginaldo reinaldo renan renata renato ricardo rita roberta roberto robson
+  rodolfo rodrigo roger rogério romeu rômulo ronaldo roque rosa rosana rosane rosângela rose roseli
+  rosemary rosilene rubens rui rute ruth sabrina samanta samara samuel sandra sandro sara sarah
+  saulo sebastiana sebastião selma sérgio severina severino sheila shirley sidney silas silvana
+  sílvia sílvio simone sofia solange sônia soraia sueli suellen susana suzana tadeu tainá taís
+  talita tamires tânia tarcísio tatiana tatiane telma teresa teresinha tereza terezinha thaís thiago
+  tiago tião tomás toninho tonho túlio ubiratan ulisses vagner valdeci valdemar valdir valdirene
+  valentina valéria valmir valter vanda vanderlei vanessa vânia vera verônica vicente victor vilma
+  vinícius virgínia vítor vitória vivian viviane wagner waldir wallace walter wanda wanderley
+  washington wellington wesley william willian wilma wilson yara yasmin yuri zé zeca zefa zélia zezé
+  zilda zuleide zulmira socorro nena nina dete cotinha filó zica neném lurdinha nega mocinha dores
+  penha piedade consolação`;
 
 export const SURNAMES = `
   abreu aguiar albuquerque alencar almeida alves amaral amorim andrade antunes aragão araújo arruda

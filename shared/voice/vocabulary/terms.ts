@@ -50,6 +50,8 @@ export const TERM_PHRASES = {
   notes: [
     "material|materiais|peças|produtos é|fica|ficam|são? por conta",
     "por conta",
+    "fora|sem|com|incluindo o|os|as? material|materiais|peças|produtos",
+    "material|materiais|peças|produtos é|tá|já? incluso|inclusos|inclusas|incluído|incluídos|separado",
     "não inclui|incluso|inclusa|inclusos|incluído|incluída|incluindo|cobre|entra",
     "não tá|está|estão incluso|inclusa|inclusos|incluído|incluída",
     "nota fiscal",
@@ -61,6 +63,7 @@ export const TERM_PHRASES = {
   time: [
     `# ${PERIOD} úteis|corridos?`,
     `# a|ou # ${PERIOD}`,
+    "# sábados|domingos|noites|manhãs|tardes|finais|fins",
     `${WEEKDAY} feira?`,
     "segunda-feira|terça-feira|quarta-feira|quinta-feira|sexta-feira",
     "amanhã|hoje|feriado",
