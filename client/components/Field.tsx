@@ -10,6 +10,7 @@ import {
 
 import { RADIUS, SIZE, SPACE, TYPE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { INPUT_RESET } from "@/platform/input-style";
 
 import { AppText } from "./AppText";
 import { KEYBOARDS, type Keyboard } from "./keyboards";
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
   box: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS.input },
   stretch: { flex: 1, minWidth: 0 },
   text: { paddingHorizontal: SPACE.md, paddingVertical: PADDING },
-  input: { ...TYPE.body, minHeight: SIZE.target, outlineWidth: 0, outlineStyle: "solid" },
+  input: { ...TYPE.body, ...INPUT_RESET, minHeight: SIZE.target },
   sizer: { opacity: 0, maxHeight: 260, overflow: "hidden" },
   overlay: { position: "absolute", inset: 0, textAlignVertical: "top" },
 });

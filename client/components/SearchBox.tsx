@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { FONT, RADIUS, SIZE, SPACE, TYPE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { t } from "@/i18n";
+import { INPUT_RESET } from "@/platform/input-style";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     fontFamily: FONT.regular,
     fontSize: TYPE.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: "solid",
+    ...INPUT_RESET,
   },
 });

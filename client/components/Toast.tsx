@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
-import { RADIUS, SIZE, SPACE } from "@/constants/theme";
+import { COLUMN, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
@@ -41,13 +41,12 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   host: {
     position: "absolute",
-    left: SPACE.lg,
-    right: SPACE.lg,
-    alignItems: "center",
+    left: SPACE.sm,
+    right: SPACE.sm,
     pointerEvents: "none",
   },
   toast: {
-    maxWidth: SIZE.column,
+    ...COLUMN,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,

@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+
 import { Button } from "@/components/Button";
 import { Menu } from "@/components/Menu";
 import { MissingRecord } from "@/components/MissingRecord";
@@ -6,6 +8,7 @@ import { ScrollBody } from "@/components/ScrollBody";
 import type { ScreenProps } from "@/constants/routes";
 import { useQuote } from "@/data/hooks";
 import type { SyncMark } from "@/data/types";
+import { dismissEvent } from "@/features/alerts/announce";
 import { PixCard } from "@/features/quote/PixCard";
 import { QuoteSummaryCard } from "@/features/quote/QuoteSummaryCard";
 import { SendingBanner } from "@/features/quote/SendingBanner";
@@ -24,16 +27,21 @@ export function QuoteScreen({ route }: ScreenProps<"Quote">) {
 
 function QuoteDetail({ quote }: { quote: Quote & { sync: SyncMark } }) {
   const { goBack } = useAppNavigation();
-  const { next, others } = useQuoteActions(quote);
   const now = useNow();
+  useEffect(() => dismissEvent(quote.id), [quote.id, quote.status]);
+  const { next, others } = useQuoteActions(quote, now);
   return (
     <Screen
       title={`${t.editor.title} ${quoteLabel(quote)}`}
       onBack={goBack}
-      footer={<Button key={next.label} {...next} />}
+      footer={
+        <>
+          <SendingBanner quote={quote} />
+          <Button key={next.label} {...next} />
+        </>
+      }
     >
       <ScrollBody>
-        <SendingBanner quote={quote} />
         <QuoteSummaryCard quote={quote} now={now} />
         {quote.status !== "draft" && <Timeline quote={quote} now={now} />}
         <Menu actions={others} />

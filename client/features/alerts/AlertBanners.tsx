@@ -56,7 +56,7 @@ export function AlertBanners() {
           tint={STATUS_TINTS[event.type]}
           icon="bell"
           message={t.alerts[event.type](event.clientName)}
-          actions={openOrClose(event.quoteId, () => dismissEvent(event))}
+          actions={openOrClose(event.quoteId, () => dismissEvent(event.quoteId))}
         />
       ))}
       {due && (

@@ -15,7 +15,7 @@ export const useInAppEvents = create<{ events: QuoteEvent[] }>(() => ({ events: 
 const without = (quoteId: string) =>
   useInAppEvents.getState().events.filter((event) => event.quoteId !== quoteId);
 
-export const dismissEvent = ({ quoteId }: QuoteEvent) =>
+export const dismissEvent = (quoteId: string) =>
   useInAppEvents.setState({ events: without(quoteId) });
 
 export async function announce(event: QuoteEvent): Promise<void> {

@@ -1,31 +1,48 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { Pill } from "@/components/Pill";
+import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
-import { SPACE } from "@/constants/theme";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 import { t } from "@/i18n";
 import type { CardContent } from "@shared/model/card";
 
+/** A likeness of the public card, following the form as it is typed. */
 export function CardPreview({ name, profession, city }: Partial<CardContent>) {
+  const theme = useTheme();
+  const { ground, ink } = theme.tints.info;
   return (
-    <Card style={styles.card}>
-      <AppText type="title" style={styles.centred}>
-        {name}
-      </AppText>
-      <AppText tone="muted" style={styles.centred}>
-        {[profession, city].filter(Boolean).join(" · ")}
-      </AppText>
-      <Row style={styles.button}>
-        <Pill tint="success" icon="message-circle" label={t.card.message} />
-      </Row>
+    <Card flush>
+      <View style={[styles.band, { backgroundColor: theme.fill }]} />
+      <View style={styles.body}>
+        <AppText type="title">{name}</AppText>
+        {profession ? (
+          <AppText type="strong" tone="primary">
+            {profession}
+          </AppText>
+        ) : null}
+        {city ? <AppText tone="muted">{city}</AppText> : null}
+        <Row style={[styles.button, { backgroundColor: ground }]}>
+          <Icon name="message-circle" color={ink} size={16} />
+          <AppText type="label" color={ink}>
+            {t.card.message}
+          </AppText>
+        </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", paddingVertical: SPACE.xxl, gap: SPACE.xs },
-  centred: { textAlign: "center", maxWidth: "100%" },
-  button: { marginTop: SPACE.md },
+  band: { height: SPACE.xxxl },
+  body: { padding: SPACE.lg, gap: 2 },
+  button: {
+    justifyContent: "center",
+    columnGap: SPACE.sm,
+    marginTop: SPACE.md,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -42,7 +42,7 @@ export function ClientSection(part: EditorPart) {
 
   const folded = [typed.phone, typed.address, typed.email].filter(Boolean).join(" · ");
   return (
-    <Card>
+    <Card style={styles.card}>
       <DraftField
         {...part}
         field="name"
@@ -95,6 +95,7 @@ export function ClientSection(part: EditorPart) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md, gap: SPACE.sm },
   links: {
     justifyContent: "space-between",
     rowGap: 0,

@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { Loading } from "@/components/Loading";
-import { flex, Row } from "@/components/Row";
 import { attempt } from "@/components/useAction";
-import { COLUMN, SPACE } from "@/constants/theme";
+import { COLUMN, RADIUS, SPACE } from "@/constants/theme";
 import { useAccount, useAccountState } from "@/data/hooks";
 import type { Account } from "@/data/types";
 import { useTheme } from "@/hooks/useTheme";
@@ -19,7 +18,7 @@ interface Props {
   quoteId: string;
   load(account: Account, quoteId: string): Promise<PrintableDocument>;
   label: string;
-  /** Controls beside the zoom button. */
+  /** Controls above the sheet. */
   children?: ReactNode;
 }
 
@@ -45,16 +44,16 @@ export function DocumentPane({ quoteId, load, label, children }: Props) {
 
   return (
     <View style={styles.pane}>
-      <Row style={styles.controls}>
-        <View style={flex.fill}>{children}</View>
+      {children ? <View style={styles.controls}>{children}</View> : null}
+      <View style={[styles.sheet, { borderColor: theme.border }]}>
+        {html ? <DocumentView html={html} label={label} zoom={zoomed ? ZOOMED : 1} /> : <Loading />}
+      </View>
+      <View style={[styles.zoom, { backgroundColor: theme.card, borderColor: theme.inputBorder }]}>
         <IconButton
           icon={zoomed ? "zoom-out" : "zoom-in"}
           label={zoomed ? t.preview.zoomOut : t.preview.zoomIn}
           onPress={() => setZoomed(!zoomed)}
         />
-      </Row>
-      <View style={[styles.sheet, { borderColor: theme.border }]}>
-        {html ? <DocumentView html={html} label={label} zoom={zoomed ? ZOOMED : 1} /> : <Loading />}
       </View>
     </View>
   );
@@ -62,11 +61,13 @@ export function DocumentPane({ quoteId, load, label, children }: Props) {
 
 const styles = StyleSheet.create({
   pane: { ...COLUMN, flex: 1 },
-  controls: {
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.md,
-    paddingBottom: SPACE.xs,
-    columnGap: 0,
-  },
+  controls: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
   sheet: { flex: 1, borderTopWidth: 1 },
+  zoom: {
+    position: "absolute",
+    right: SPACE.md,
+    bottom: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
 });

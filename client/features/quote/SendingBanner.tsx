@@ -6,13 +6,11 @@ import { t } from "@/i18n";
 import type { Quote } from "@shared/model/quote";
 
 import { forgetSending, sendPdf, useSending } from "./sending";
-import { useLinkActions } from "./useLinkActions";
 
 /** How the last sharing of this quote's PDF went, and what to do next. */
 export function SendingBanner({ quote }: { quote: Quote }) {
   const account = useAccount();
   const link = useQuoteLink(quote.id);
-  const { shareLink } = useLinkActions(quote);
   const { current } = useSending();
   // The outcome belongs to this visit; a job still running is left to finish.
   useEffect(
@@ -52,13 +50,7 @@ export function SendingBanner({ quote }: { quote: Quote }) {
     );
   }
   if (quote.status !== "sent") return null;
-  const share = { label: t.common.shareLink, onPress: shareLink };
   return (
-    <Banner
-      tint="success"
-      icon="check-circle"
-      message={t.sending.shared}
-      actions={[share, takeBack]}
-    />
+    <Banner tint="success" icon="check-circle" message={t.sending.shared} actions={[takeBack]} />
   );
 }

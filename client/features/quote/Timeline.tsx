@@ -50,7 +50,6 @@ export function Timeline({ quote, now }: { quote: Quote; now: Date }) {
       {signature ? (
         <Image
           accessible
-          role="img"
           aria-label={t.detail.signature}
           source={{ uri: signature }}
           resizeMode="contain"

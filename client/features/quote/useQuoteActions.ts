@@ -2,13 +2,13 @@ import { confirm } from "@/components/Dialog";
 import type { IconName } from "@/components/Icon";
 import type { MenuAction } from "@/components/Menu";
 import type { Action } from "@/components/useAction";
-import { useAccount, useQuoteLink } from "@/data/hooks";
+import { useAccount, useFollowUps, useQuoteLink } from "@/data/hooks";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { t } from "@/i18n";
 import { openUrl } from "@/platform/links";
 import { whatsappLink } from "@shared/brazil/phone";
 import type { Quote } from "@shared/model/quote";
-import { isEditable } from "@shared/quote/status";
+import { awaitsAnswer, isEditable } from "@shared/quote/status";
 
 import { useOpenEditor } from "../editor/useOpenEditor";
 import { followUpMessage } from "./messages";
@@ -16,12 +16,15 @@ import { sendPdf } from "./sending";
 import { useLinkActions } from "./useLinkActions";
 
 /** What can be done with a quote now: the natural next step, and the rest. */
-export function useQuoteActions(quote: Quote) {
+export function useQuoteActions(quote: Quote, now: Date) {
   const account = useAccount();
   const navigation = useAppNavigation();
   const openEditor = useOpenEditor();
   const link = useQuoteLink(quote.id);
-  const { copyLink, shareLink } = useLinkActions(quote);
+  const linkActions = useLinkActions(quote);
+  const followUpDue = useFollowUps()?.some(
+    ({ quoteId, dueAt }) => quoteId === quote.id && dueAt <= now,
+  );
   const { quotes } = account;
   const quoteId = quote.id;
   const action = (label: string, icon: IconName, onPress: Action): MenuAction => ({
@@ -33,9 +36,11 @@ export function useQuoteActions(quote: Quote) {
   const sharePdf = action(t.detail.sharePdf, "share-2", () =>
     sendPdf(account, quoteId, quote.status === "draft"),
   );
-  const followUp = action(t.detail.followUp, "message-circle", () =>
-    openUrl(whatsappLink(quote.clientSnapshot.phone, followUpMessage(quote, link?.forClient))),
-  );
+  const shareLink = action(t.common.shareLink, "send", linkActions.shareLink);
+  const followUp = action(t.detail.followUp, "message-circle", async () => {
+    const message = followUpMessage(quote, (await quotes.link(quoteId))?.forClient);
+    await openUrl(whatsappLink(quote.clientSnapshot.phone, message));
+  });
   const markPaid = action(t.detail.markPaid, "check-circle", async () => {
     await quotes.setPaid(quoteId, true);
     navigation.navigate("Receipt", { quoteId });
@@ -62,7 +67,7 @@ export function useQuoteActions(quote: Quote) {
 
   const byStatus = {
     draft: sharePdf,
-    sent: followUp,
+    sent: followUpDue ? followUp : shareLink,
     viewed: followUp,
     approved: markPaid,
     rejected: duplicate,
@@ -72,8 +77,9 @@ export function useQuoteActions(quote: Quote) {
     action(t.editor.preview, "file-text", () => navigation.navigate("Preview", { quoteId })),
     isEditable(quote) && action(t.common.edit, "edit-2", () => openEditor.quote(quote)),
     sharePdf,
-    action(t.common.shareLink, "send", shareLink),
-    action(t.common.copyLink, "link", copyLink),
+    shareLink,
+    awaitsAnswer(quote) && followUp,
+    action(t.common.copyLink, "link", linkActions.copyLink),
     link && action(t.detail.openPage, "external-link", () => openUrl(link.forOwner)),
     quote.paid
       ? action(t.detail.markUnpaid, "rotate-ccw", () => quotes.setPaid(quoteId, false))

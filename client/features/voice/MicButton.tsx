@@ -25,18 +25,24 @@ interface Props {
 export function MicButton({ phase, level, onStart, onFinish }: Props) {
   const theme = useTheme();
   const active = phase !== "idle";
-  const press = useRef<{ at: number; started: boolean } | null>(null);
+  const touch = useRef({ downAt: 0, upAt: 0, startedListening: false });
   const toggle = () => (active ? onFinish() : onStart());
 
   function handlePressIn() {
-    press.current = { at: Date.now(), started: !active };
+    touch.current = { downAt: Date.now(), upAt: Infinity, startedListening: !active };
     toggle();
   }
 
   function handlePressOut() {
-    const held = press.current?.started && Date.now() - press.current.at > HOLD_MS;
+    const { downAt, startedListening } = touch.current;
+    touch.current.upAt = Date.now();
     // A permission dialog also ends the press, before anything could be heard.
-    if (held && phase === "listening") onFinish();
+    if (startedListening && Date.now() - downAt > HOLD_MS && phase === "listening") onFinish();
+  }
+
+  // A screen reader activates the button with no touch at all.
+  function handlePress() {
+    if (Date.now() - touch.current.upAt > HOLD_MS) toggle();
   }
 
   const bars = (weights: number[]) =>
@@ -53,9 +59,7 @@ export function MicButton({ phase, level, onStart, onFinish }: Props) {
         // A browser cancels a long touch for its context menu unless this is handled.
         onLongPress={() => {}}
         pressRetentionOffset={400}
-        // A screen reader activates the button with no press in or out.
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={toggle}
+        onPress={handlePress}
         style={[styles.mic, { backgroundColor: active ? theme.dangerFill : theme.fill }]}
       >
         <Icon name={active ? "square" : "mic"} color={theme.onFill} size={32} />

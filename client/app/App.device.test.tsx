@@ -1,0 +1,150 @@
+// The whole app on a phone with no signal: real screens, storage and libraries over fake hardware.
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+
+import "@/platform/testing/fake-crypto";
+import { fakeNotifee } from "@/platform/testing/fake-notifee";
+import { emit, recogniser, resetRecogniser } from "@/platform/testing/fake-recogniser";
+import "@/platform/testing/fake-storage";
+import { deliverUrl, fakeExpoModule, setAppState } from "@/platform/testing/native";
+import { DAY_MS } from "@shared/brazil/calendar";
+import { sampleContent, sampleUser } from "@shared/testing/samples";
+
+jest.mock("@/platform/locale", () => ({ deviceLanguage: () => "en" }));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.requireActual("react-native-gesture-handler/jestSetup");
+
+// The signal lasts just long enough to sign in.
+const mockSignIn = {
+  token: "token",
+  user: sampleUser(),
+  links: { publicUrl: null, ownerKey: "key" },
+};
+jest.mock("@/data/api/http", () => ({
+  axiosHttp:
+    () =>
+    async ({ path }) => {
+      if (path !== "/auth/google") throw new Error("Network Error");
+      return { status: 200, body: mockSignIn };
+    },
+}));
+
+const notifee = fakeNotifee();
+const printer = fakeExpoModule("ExpoPrint", { printToFileAsync: jest.fn() });
+const sharing = fakeExpoModule("ExpoSharing", { shareAsync: jest.fn() });
+const { File, Paths } = jest.requireActual("expo-file-system");
+jest.requireActual("../index");
+const { App } = jest.requireActual("./App");
+const { signIn, signOut, useSession } = jest.requireActual("@/data/session");
+
+const PATIENCE = { timeout: 20_000 };
+const find = (text) => screen.findByText(text, {}, PATIENCE);
+const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }, PATIENCE));
+const allowNotifications = (allowed) =>
+  notifee.native.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: allowed ? 1 : 0,
+  });
+
+async function openSignedIn() {
+  await signIn();
+  render(<App />);
+  await find("Voice quote");
+  return useSession.getState().account;
+}
+
+async function openDraft() {
+  const { quotes } = await openSignedIn();
+  const quote = await act(() => quotes.save(null, { ...sampleContent(), pixEnabled: true }));
+  const notification = { data: { quoteId: quote.id } };
+  await act(async () => notifee.inForeground({ type: 1, detail: { notification } }));
+  await find("Troca de tomada");
+}
+
+beforeEach(() => {
+  resetRecogniser();
+  allowNotifications(true);
+  Linking.getInitialURL.mockResolvedValue(null);
+  sharing.shareAsync.mockReset();
+  printer.printToFileAsync.mockReset().mockImplementation(async () => {
+    const file = new File(Paths.cache, "job.pdf");
+    file.create({ overwrite: true });
+    return { uri: file.uri };
+  });
+});
+afterEach(() => act(signOut));
+
+it("goes from the widget through sign-in and speech to a shared PDF and a reminder", async () => {
+  Linking.getInitialURL.mockResolvedValue("orcamento://voice");
+  render(<App />);
+  await tap("Sign in with Google");
+
+  // As a screen reader presses it, with no touch.
+  fireEvent.press(await screen.findByRole("button", { name: "Speak" }, PATIENCE));
+  await waitFor(() => expect(recogniser.start).toHaveBeenCalled(), PATIENCE);
+  await act(async () => {
+    emit.start();
+    emit.partial("cliente João troca de tomada três unidades trinta reais cada");
+  });
+  recogniser.stop.mockImplementation(emit.end);
+  await tap("Stop and review");
+  await tap("Send");
+
+  await waitFor(() => expect(sharing.shareAsync).toHaveBeenCalledTimes(1), PATIENCE);
+  expect(sharing.shareAsync.mock.lastCall[0]).toMatch(/Orcamento-\w+-Joao\.pdf$/);
+  expect(printer.printToFileAsync.mock.lastCall[0].html).toContain("90,00");
+  await find(/went without the approval link/);
+  await waitFor(() => expect(notifee.pending.size).toBe(1), PATIENCE);
+  const [{ notification, trigger }] = notifee.pending.values();
+  expect(notification.title).toBe("João has not answered yet");
+  expect((trigger.timestamp - Date.now()) / DAY_MS).toBeCloseTo(3, 1);
+
+  await tap("I didn't send it");
+  await waitFor(() => expect(notifee.pending.size).toBe(0), PATIENCE);
+});
+
+it("opens dictation from the widget while running", async () => {
+  await openSignedIn();
+  await act(async () => deliverUrl("orcamento://voice"));
+  expect(await screen.findByLabelText("What you said")).toHaveProp(
+    Platform.OS === "ios" ? "spellCheck" : "autoCorrect",
+    true,
+  );
+});
+
+it("offers a retry when printing fails", async () => {
+  await openDraft();
+  printer.printToFileAsync.mockRejectedValueOnce(new Error("WebView is updating"));
+  await tap("Share PDF");
+  await find("The PDF could not be made.");
+  expect(sharing.shareAsync).not.toHaveBeenCalled();
+  await tap("Try again");
+  await waitFor(() => expect(sharing.shareAsync).toHaveBeenCalledTimes(1), PATIENCE);
+});
+
+it("says that reminders are off once notifications are denied", async () => {
+  await openSignedIn();
+  allowNotifications(false);
+  await jest.requireActual("@/platform/notifications").requestNotificationPermission();
+  await act(async () => ["background", "active"].forEach(setAppState));
+  expect(await find(/Reminders are off/)).toBeOnTheScreen();
+});
+
+it("keeps an unsaved draft through a crash", async () => {
+  const { quotes } = await openSignedIn();
+  await tap("New quote");
+  fireEvent.changeText(await screen.findByLabelText("Client name"), "Ana");
+  const quiet = jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(quotes, "list").mockRejectedValueOnce(new Error("disk I/O error"));
+  await act(() => quotes.save(null, { ...sampleContent(), pixEnabled: false }));
+  await find(/Something went wrong/);
+  quiet.mockRestore();
+  await tap("Try again");
+  expect(await find("Unsaved quote for Ana")).toBeOnTheScreen();
+});

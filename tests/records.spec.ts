@@ -1,0 +1,120 @@
+import { approve, visit } from "./support/client-page";
+import { expect, test } from "./support/fixtures";
+import { drawSignature, Provider } from "./support/provider";
+
+test("the list filters by status and searches by name or number, ignoring accents", async ({
+  app,
+}) => {
+  await app.createQuote("João Conceição");
+  await app.copyLink();
+  await app.back();
+  await app.createQuote("Ana Lima");
+  await app.back();
+  const rows = app.button(/Nº 000/);
+  await expect(rows).toHaveText([/Ana Lima/, /João/]);
+  await app.search("CONCEICAO");
+  await expect(rows).toHaveText([/João/]);
+  await app.search("0002");
+  await expect(rows).toHaveText([/Ana Lima/]);
+  await app.tap("Clear the search");
+  await app.choose("Sent");
+  await expect(rows).toHaveText([/João/]);
+  await app.choose("Paid");
+  await expect(app.text(/Nothing found/)).toBeVisible();
+});
+
+test("a client has a history, and deleting them leaves their quotes whole", async ({ app }) => {
+  await app.addClient("Márcia Souza", "011 91234 5678");
+  await app.search("marcia");
+  await app.tap(/Márcia Souza/);
+  await expect(app.text("(11) 91234-5678")).toBeVisible();
+  await app.tap("New quote");
+  await app.typeLine(1, ["Reboco", "2", "m2", "1.250,50"]);
+  await app.tap("Save");
+  await app.summary().waitFor();
+  await app.back();
+  await expect(app.button(/R\$\s2\.501,00/)).toBeVisible();
+
+  await app.tap("Delete");
+  await app.answer("Delete");
+  await app.tab("Quotes");
+  await expect(app.button(/Márcia Souza.*2\.501,00/)).toBeVisible();
+});
+
+test("a form names what is wrong, keeps what was typed and asks before losing it", async ({
+  app,
+  page,
+}) => {
+  await app.tab("Settings");
+  await app.tap("Business profile");
+  await app.fill({ WhatsApp: "98765-4321", "CPF or CNPJ": "529.982.247-26" });
+  await app.tap("Save");
+  await expect(page.getByRole("alert")).toHaveText([/area code/, /does not check out/]);
+  await app.back();
+  await app.answer("Keep editing");
+  await expect(app.field("WhatsApp")).toHaveValue("98765-4321");
+
+  await app.fill({ WhatsApp: "+55 11 98765-4321 ", "CPF or CNPJ": "52998224725" });
+  await app.choose("E-mail");
+  await app.tap("Save");
+  await expect(page.getByRole("alert")).toHaveText(/not a valid Pix key of the type E-mail/);
+  await app.fill({ "Pix key": " Silva@Example.com" });
+  await app.tap("Save");
+  await app.tap("Business profile");
+  await expect(app.field("CPF or CNPJ")).toHaveValue("529.982.247-25");
+  await expect(app.field("Pix key")).toHaveValue("silva@example.com");
+  await expect(app.field("Pix key")).toHaveAttribute("spellcheck", "false");
+  await expect(app.field("Profession")).toHaveAttribute("spellcheck", "true");
+});
+
+test("a new phone gets every record, with the logo and both signatures", async ({
+  app,
+  url,
+  otherBrowser,
+}) => {
+  await app.tab("Settings");
+  await app.choose("5 days");
+  await app.tap("Business profile");
+  await app.pickLogo("tests/pdf/images/wide.png");
+  await app.tap("Save");
+  await app.tap("Business card");
+  await app.tap("Save");
+  const cardLink = await app.copyLink();
+  await app.back();
+  await app.addPrice("Pintura", "m²", "25");
+  await app.addClient("Márcia Souza");
+  await app.tab("Quotes");
+  await app.createQuote();
+  await approve(await visit(await otherBrowser(), await app.copyLink()));
+  await app.resume();
+  await expect(app.summary()).toContainText("Approved");
+  await app.tap("Mark paid");
+  await drawSignature(app.page.getByRole("img", { name: "Sign with your finger" }));
+  await app.tap("Generate and share");
+  await app.button("Redo").waitFor();
+
+  const second = new Provider(await otherBrowser(), url);
+  await second.signIn();
+  await second.tap(/João.*Approved.*Paid/);
+  await expect(second.page.getByRole("img", { name: "Client's signature" })).toBeAttached();
+  await second.tap("Receipt");
+  await expect(second.page.frameLocator("iframe").locator('img[src^="data:"]')).toHaveCount(2);
+  await second.back();
+  await second.tap("Undo paid");
+  await expect(second.summary()).not.toContainText("Paid");
+  await second.back();
+  await second.tab("Clients");
+  await expect(second.button(/Márcia Souza/)).toBeVisible();
+  await second.tab("Price list");
+  await second.tap(/Pintura/);
+  await second.tap("Delete");
+  await second.answer("Delete");
+  await second.tab("Settings");
+  await expect(second.page.getByRole("radio", { name: "5 days", exact: true })).toBeChecked();
+  await second.tap("Business card");
+  await expect(second.text(cardLink)).toBeVisible();
+
+  await app.page.reload();
+  await app.tab("Price list");
+  await expect(app.text("Save the services you charge often")).toBeVisible();
+});
