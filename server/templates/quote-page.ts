@@ -13,7 +13,9 @@ import { ICONS } from "./icons";
 import { renderPage, type PageContext } from "./page";
 import { answerControls } from "./quote-answer";
 import { brandHeader, conditions, pricing, summary } from "./quote-content";
-import { QUOTE_STYLES } from "./quote-styles";
+import { ANSWERING_STYLES } from "./styles/answering";
+import { CONTENT_STYLES } from "./styles/content";
+import { STATES_STYLES } from "./styles/states";
 import { WORDS, type Words } from "./words";
 
 export interface QuotePageInput extends PageContext {
@@ -105,7 +107,7 @@ export function renderQuotePage(input: QuotePageInput): string {
     title: `Orçamento ${view.label} · ${view.brand.name}`,
     description: `Para ${view.client.name}. Válido até ${view.validUntil}.`,
     colorHex: view.brand.colorHex,
-    styles: QUOTE_STYLES,
+    styles: [CONTENT_STYLES, STATES_STYLES, ANSWERING_STYLES],
     script: { source: bundles.quote, endpoint: `/public/quotes/${quote.publicToken}` },
     // Once the quote is approved, paying is the next step, so Pix moves up.
     body: html`${brandHeader(view.brand, logoUrl)}

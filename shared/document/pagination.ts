@@ -11,6 +11,7 @@ export const lineHeight = (fontSize: number) => fontSize + 5;
 export const TALLEST_WHOLE = 900;
 /** A page's height, less an allowance for the estimates' error. */
 const SAFE_PAGE_HEIGHT = 1000;
+/** A taller block is not dragged along by the one after it. */
 const TALLEST_JOINABLE = 320;
 /** A last page holds at least this much. */
 const SHORTEST_ENDING = 240;
@@ -63,7 +64,7 @@ export function withLastJoined(blocks: Block[]): Block[] {
   ];
 }
 
-/** Joins the last blocks until they are enough for a page, so that no signature line is left alone. */
+/** Joins the last blocks until they are enough for a page: no signature line is left alone. */
 export function withSolidEnding(blocks: Block[]): Block[] {
   if (total(blocks.slice(-1)).height >= SHORTEST_ENDING) return blocks;
   const joined = withLastJoined(blocks);

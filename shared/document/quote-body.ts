@@ -25,7 +25,7 @@ interface Setting {
   link: string | null;
 }
 
-/** No longer quote has room for large type, so none is planned twice. */
+/** Past this there is never room for large type, so a long quote is planned only once. */
 const MOST_LINES_IN_LARGE_TYPE = 12;
 
 function plan(view: QuoteView, { layout, masthead, signature, link }: Setting, fontSize: number) {

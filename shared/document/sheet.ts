@@ -1,7 +1,6 @@
 import type { PdfLayout } from "../model/user";
 import type { Masthead } from "./blocks/masthead";
 import { css, cssString, html, type Content, type Html } from "./html";
-import { BASE_STYLES } from "./layouts/base-styles";
 import { bold } from "./layouts/bold";
 import { classic } from "./layouts/classic";
 import type { Layout } from "./layouts/layout";
@@ -9,6 +8,7 @@ import { minimal } from "./layouts/minimal";
 import type { Extent } from "./pagination";
 import { paletteCss } from "./palette";
 import { PAGE_MARGINS_PT, PAPER_PX } from "./paper";
+import { BASE_STYLES } from "./styles/base";
 import type { PrintEngine } from "./types";
 
 export const LAYOUTS: Record<PdfLayout, Layout> = { classic, bold, minimal };
@@ -22,17 +22,14 @@ export interface SheetBody {
 }
 
 const { top, bottom } = PAGE_MARGINS_PT;
-const PX_PER_PT = 4 / 3;
 const LONGEST_RUNNING_NAME = 56;
 
 /** iOS gives every page the same margins, so nothing bleeds there. */
 const bleedsOn = (engine: PrintEngine, layout: Layout) => layout.bleeds && engine === "chromium";
 
 /** How much of the first page's text area the masthead takes. */
-export function mastheadExtent(layout: Layout, engine: PrintEngine, masthead: Masthead): Extent {
-  const { height, gaps } = layout.mastheadExtent(masthead);
-  return { height: height - (bleedsOn(engine, layout) ? top * PX_PER_PT : 0), gaps };
-}
+export const mastheadExtent = (layout: Layout, engine: PrintEngine, masthead: Masthead): Extent =>
+  layout.mastheadExtent(masthead, bleedsOn(engine, layout));
 
 function shortened(name: string): string {
   const characters = [...name];

@@ -4,7 +4,7 @@ import { qrCode } from "../qr-code";
 import type { QuoteView } from "../quote-view";
 import { oneLine } from "./one-line";
 
-const HEIGHT = { usual: 156, dense: 174 };
+const HEIGHT = { usual: 157, dense: 175 };
 /** A longer code has more modules, and needs a larger square to scan from a screen. */
 const DENSE_PAYLOAD = 170;
 

@@ -1,12 +1,4 @@
-import {
-  businessDetails,
-  businessName,
-  extraHeight,
-  facts,
-  mark,
-  party,
-  stamp,
-} from "../blocks/masthead";
+import * as part from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
@@ -16,25 +8,28 @@ export const bold: Layout = {
   gutter: 52,
   rail: 0,
   bleeds: true,
-  mastheadExtent: (parts) => ({ height: 264 + extraHeight(parts, 440), gaps: 9 }),
+  mastheadExtent: (head, bleeding) => ({
+    height: (bleeding ? 220 : 240) + part.extraHeight(head, 440),
+    gaps: 9,
+  }),
   groupHeading: { height: 44, gaps: 2 },
-  masthead: (parts) =>
+  masthead: (head) =>
     html`<header>
       <div class="band">
         <div class="band-top">
           <div class="brand">
-            ${mark(parts)}
-            <div>${businessName(parts)}</div>
+            ${part.mark(head)}
+            <div>${part.businessName(head)}</div>
           </div>
-          ${businessDetails(parts)}
+          ${part.businessDetails(head)}
         </div>
         <div class="heading">
-          <h1>${parts.title}</h1>
-          ${stamp(parts)}
-          <p class="number">${parts.label}</p>
+          <h1>${head.title}</h1>
+          ${part.stamp(head)}
+          <p class="number">${head.label}</p>
         </div>
       </div>
-      <div class="parties">${party(parts)}${facts(parts)}</div>
+      <div class="parties">${part.party(head)}${part.facts(head)}</div>
     </header>`,
   styles: css`
     ${fontFace("Display", 800, "archivo")}
@@ -50,6 +45,7 @@ export const bold: Layout = {
     .pix h2 {
       font-family: Display, Roboto, "Helvetica Neue", Arial, sans-serif;
       font-weight: 800;
+      word-spacing: 0.06em;
     }
     header {
       --inset: 20px;
@@ -62,8 +58,15 @@ export const bold: Layout = {
       margin: calc(-1 * var(--top, 0px)) calc(-1 * var(--gutter)) var(--air);
       border-radius: 0;
     }
+    .bleeds .band {
+      padding-top: calc(var(--air) * 2 + 20px);
+    }
+    .bleeds h1 {
+      font-size: 46px;
+      line-height: 48px;
+    }
     .band {
-      padding: calc(var(--air) * 2 + 20px) var(--inset) calc(var(--air) * 2 + 2px);
+      padding: calc(var(--air) * 2 + 6px) var(--inset) calc(var(--air) * 2 + 2px);
       color: var(--onFill);
       background: var(--fill);
     }
@@ -124,8 +127,8 @@ export const bold: Layout = {
     }
     h1 {
       margin-right: auto;
-      font-size: 46px;
-      line-height: 48px;
+      font-size: 36px;
+      line-height: 38px;
       letter-spacing: -0.02em;
       text-transform: uppercase;
     }
@@ -133,7 +136,8 @@ export const bold: Layout = {
       font-size: 22px;
     }
     .stamp {
-      align-self: center;
+      position: relative;
+      top: -3px;
       border-color: #fff;
     }
     .parties {
@@ -169,12 +173,12 @@ export const bold: Layout = {
     .total {
       align-items: stretch;
       gap: 0;
+      border-radius: 10px 12px 12px 10px;
+      background: var(--deep);
     }
     .total-caption {
       padding: 12px 14px;
-      border-radius: 10px 0 0 10px;
       color: #fff;
-      background: var(--deep);
     }
     .total .label {
       color: var(--rule);
@@ -184,7 +188,7 @@ export const bold: Layout = {
       align-items: center;
       justify-content: flex-end;
       min-width: 292px;
-      padding: 0 14px 0 24px;
+      padding: 2px 14px 0 24px;
       border-radius: 0 10px 10px 0;
       font-size: 34px;
       letter-spacing: -0.01em;

@@ -1,12 +1,4 @@
-import {
-  businessDetails,
-  businessName,
-  extraHeight,
-  facts,
-  mark,
-  party,
-  stamp,
-} from "../blocks/masthead";
+import * as part from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
@@ -16,25 +8,25 @@ export const classic: Layout = {
   gutter: 52,
   rail: 0,
   bleeds: false,
-  mastheadExtent: (parts) => ({
-    height: (parts.logo?.shape === "wide" ? 215 : 168) + extraHeight(parts, 440),
+  mastheadExtent: (head) => ({
+    height: (head.logo?.shape === "wide" ? 215 : 168) + part.extraHeight(head, 440),
     gaps: 4,
   }),
   groupHeading: { height: 47, gaps: 3 },
-  masthead: (parts) =>
+  masthead: (head) =>
     html`<header>
       <div class="letterhead">
-        <div class="brand ${parts.logo?.shape}">
-          ${mark(parts)}
-          <div>${businessName(parts)}${businessDetails(parts)}</div>
+        <div class="brand ${head.logo?.shape}">
+          ${part.mark(head)}
+          <div>${part.businessName(head)}${part.businessDetails(head)}</div>
         </div>
         <div class="heading">
-          <h1>${parts.title}</h1>
-          <p class="number">${parts.label}</p>
-          ${stamp(parts)}
+          <h1>${head.title}</h1>
+          <p class="number">${head.label}</p>
+          ${part.stamp(head)}
         </div>
       </div>
-      <div class="parties">${party(parts)}${facts(parts)}</div>
+      <div class="parties">${part.party(head)}${part.facts(head)}</div>
     </header>`,
   styles: css`
     ${fontFace("Display", 400, "newsreader")}${fontFace("Display", 400, "newsreaderItalic", "italic")}
@@ -142,7 +134,7 @@ export const classic: Layout = {
     }
     .pix {
       gap: 10px;
-      padding: 0 20px 0 2px;
+      padding: 2px 20px 2px 2px;
       border: 1px solid var(--rule);
     }
     .pix h2 {

@@ -5,7 +5,7 @@ import { PAPER_PX } from "../paper";
 
 /** A layout arranges the masthead and styles the shared blocks. It decides nothing they say. */
 export interface Layout {
-  masthead(parts: Masthead): Html;
+  masthead(head: Masthead): Html;
   styles: Html;
   /** The side margins, in CSS pixels. */
   gutter: number;
@@ -14,7 +14,7 @@ export interface Layout {
   /** Whether the masthead reaches the paper's edges, where the engine allows it. */
   bleeds: boolean;
   /** Estimates for planning the pages, which have to follow the styles. */
-  mastheadExtent(parts: Masthead): Extent;
+  mastheadExtent(head: Masthead, bleeding: boolean): Extent;
   groupHeading: Extent;
 }
 

@@ -1,12 +1,4 @@
-import {
-  businessDetails,
-  businessName,
-  extraHeight,
-  facts,
-  mark,
-  party,
-  stamp,
-} from "../blocks/masthead";
+import * as part from "../blocks/masthead";
 import { fontFace } from "../fonts/font-face";
 import { css, html } from "../html";
 import type { Layout } from "./layout";
@@ -16,21 +8,21 @@ export const minimal: Layout = {
   gutter: 52,
   rail: 132,
   bleeds: false,
-  mastheadExtent: (parts) => ({ height: 190 + extraHeight(parts, 340), gaps: 7 }),
+  mastheadExtent: (head) => ({ height: 190 + part.extraHeight(head, 340), gaps: 7 }),
   groupHeading: { height: 18, gaps: 3 },
-  masthead: (parts) =>
+  masthead: (head) =>
     html`<header>
-      <div class="top ${parts.logo?.shape}">
-        <div class="mark">${mark(parts)}</div>
-        <div class="brand"><div>${businessName(parts)}</div></div>
-        ${businessDetails(parts)}
+      <div class="top ${head.logo?.shape}">
+        <div class="mark">${part.mark(head)}</div>
+        <div class="brand"><div>${part.businessName(head)}</div></div>
+        ${part.businessDetails(head)}
       </div>
       <div class="heading">
-        <p class="number">${parts.label}</p>
-        <h1>${parts.title}</h1>
-        ${stamp(parts)}
+        <p class="number">${head.label}</p>
+        <h1>${head.title}</h1>
+        ${part.stamp(head)}
       </div>
-      <div class="parties">${party(parts)}${facts(parts)}</div>
+      <div class="parties">${part.party(head)}${part.facts(head)}</div>
     </header>`,
   styles: css`
     ${fontFace("Text", 300, "interLight")}
