@@ -1,161 +1,211 @@
+import type { Mention } from "../knowledge/mentions";
+import { isCurrency } from "../numbers/amounts";
 import { unitOf } from "../numbers/units";
-import { isThing, following, isAction, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
-import type { Piece } from "./piece";
+import { firstOf, otherwise, type Rule, sumOf } from "../rules";
+import {
+  following,
+  isAction,
+  isContent,
+  isPlural,
+  isThing,
+  PAUSE,
+  type Token,
+  tokenAt,
+} from "../tokens/token";
+import { IN_RETURN_FOR, LINE_HEADINGS, PURPOSE, SUBORDINATORS } from "../vocabulary/markers";
+import type { Meaning, Piece } from "./piece";
 import { type Scene, seamAt } from "./scene";
-import { isPurpose, isTight } from "./seams";
+import type { Seam } from "./seams";
 
-// Recognisers give little punctuation, so where a line ends is judged from the small words around
-// each piece. Scores are indexed by the pause before it: none, comma, full stop, new line.
+// Recognisers give little punctuation, so where a line ends is judged from the words around it.
 
-const OPEN_AFTER_PAUSE = [0, 0.3, 0.5, 0.5];
-const WORD_ACROSS_PAUSE = [0, -1.5, -5, -8];
-const NUMBER_ACROSS_PAUSE = [0, 0, -1.2, -4];
-
-/** How a piece scores in each place that it could take, given what comes just before it. */
-export interface Boundary {
-  /** As the start of a new line. */
-  opens: number;
-  /** As more of a line that has its description. */
-  joins: number;
-  /** As the first word after a quantity. */
-  followsCount: number;
-  /** As the first word after a price that was said first: "80 pra podar". */
-  followsPrice: number;
-  /** As more of a line that has its description and its price. */
-  trails: number;
-  /** As the start of prose. */
-  digresses: number;
-  /** A new line of text ends what "observação" began. */
-  endsSection: boolean;
-  /** It comes after a preposition. */
-  hangs: boolean;
+/** A piece, seen with what comes just before and after it. */
+export interface Boundary extends Seam {
+  meaning: Meaning;
+  token: Token;
+  before: Token;
+  next: Token;
+  isWord: boolean;
+  /** A comma or an "e" comes before it, as between the items of a list. */
+  parted: boolean;
+  afterUnit: boolean;
+  mention: Mention;
+  afterMention: boolean;
 }
 
-function openingScore(scene: Scene, piece: Piece): number {
-  const seam = seamAt(scene, piece.from);
-  const token = tokenAt(scene.tokens, piece.from);
-  const { previous } = seam;
-  if (scene.mentions[piece.from] === "inside" && piece.meaning.type === "word") return -4;
-  if (previous.singular === "servico" || previous.singular === "material") return 0.3;
-  if (/^(que|porque|se|quando)$/.test(previous.key) && !seam.lead && seam.pause === PAUSE.none)
-    return -3;
-  if (seam.preposition) {
-    if (seam.lead || seam.contact) return -0.5;
-    if (isPurpose(seam) || /^pel/.test(seam.preposition))
-      return isContent(previous) && !seam.link && seam.pause === 0 ? -2.5 : -0.5;
-    const isAbout =
-      piece.meaning.type !== "word" || token.wordClass === "labour" || !isContent(previous);
-    return seam.pause > PAUSE.none || (seam.link && isAbout) ? -0.5 : seam.link ? -3 : -6;
-  }
-  if (seam.pause > PAUSE.none) return OPEN_AFTER_PAUSE[seam.pause] ?? 0;
-  if (seam.link) return 0.4;
-  if (seam.contact && isContent(previous) && previous.wordClass !== "verb") return 0.8;
-  if (previous.wordClass === "verb" && !seam.lead && !seam.contact) return -4;
-  if (isTight(seam) && previous.wordClass === "number" && isPlural(token)) return -1;
-  if (!isTight(seam) || !isContent(previous)) return 0;
-  return piece.meaning.type !== "word" ||
-    isAction(token) ||
-    token.wordClass === "labour" ||
-    scene.mentions[piece.from] === "starts"
-    ? -0.3
-    : -1;
-}
-
-function wordJoinScore(scene: Scene, at: number): number {
-  const seam = seamAt(scene, at);
-  const token = tokenAt(scene.tokens, at);
-  const afterAction = isAction(seam.previous);
-  let score = WORD_ACROSS_PAUSE[seam.pause] ?? 0;
-  if (seam.lead) score -= isPurpose(seam) ? 1 : 3;
-  if (seam.preposition) return score - (seam.link ? 1 : 0);
-  if (seam.link) score -= 0.7;
-  if (seam.contact) score -= 2;
-  if (/^(material|servico)$/.test(token.key)) score -= 2;
-  if (seam.article && !afterAction && !seam.link) score -= 2.5;
-  const isMidList = seam.link || seam.pause > PAUSE.none;
-  if (
-    (isAction(token) || token.wordClass === "labour") &&
-    !isMidList &&
-    seam.previous.wordClass !== "verb" &&
-    seam.previous.wordClass !== "number"
-  )
-    score -= token.wordClass === "verb" ? 2.5 : 1.5;
-  const afterUnit = unitOf(seam.previous) && tokenAt(scene.tokens, at - 2).wordClass === "number";
-  if (afterUnit && !isMidList) score -= 1.2;
-  if (scene.mentions[at] === "inside") return Math.max(score, -0.5) + 0.5;
-  if (scene.mentions[at - 1] === "inside" && isThing(token)) score -= 1.5;
-  if (
-    scene.mentions[at] === "starts" &&
-    seam.previous.wordClass !== "number" &&
-    (!afterAction || isMidList || isAction(token))
-  )
-    score -= 1.5;
-  return score;
-}
-
-function numberJoinScore(scene: Scene, piece: Piece): number {
-  const seam = seamAt(scene, piece.from);
-  const { type } = piece.meaning;
-  let score = NUMBER_ACROSS_PAUSE[seam.pause] ?? 0;
-  if (seam.link && type !== "priceToCome") score -= type === "price" ? 1.2 : seam.lead ? 1.5 : 3;
-  if (type === "size") return score - (seam.pause > PAUSE.comma ? 3 : 0);
-  if (type !== "quantity") return score;
-  // A count goes with the noun after it, which belongs to this line only if the work takes it.
-  const next = following(scene.tokens, piece.to);
-  const counts = piece.meaning.unit ? next.key === "de" : isContent(next);
-  const isObject = isAction(seam.previous) || (seam.preposition !== "" && !seam.link);
-  if (counts && (!isObject || seam.pause > PAUSE.none || seam.lead))
-    score -= piece.meaning.unit ? 1.5 : 3;
-  if (counts && seam.contact && seam.previous.wordClass !== "verb") score -= 2;
-  return score;
-}
-
-/** "4 unidades instalação" does not start a line as "4 metros de cano" does. */
-function danglingUnit(scene: Scene, { meaning, from, to }: Piece): number {
-  if (
-    meaning.type !== "quantity" ||
-    !meaning.unit ||
-    meaning.noun ||
-    seamAt(scene, from).pause === PAUSE.line
-  )
-    return 0;
-  const next = following(scene.tokens, to);
-  return next.key === "de" ? 0 : isAction(next) || meaning.unit === "un" ? -1.5 : -0.7;
-}
-
-export function boundaryOf(scene: Scene, piece: Piece): Boundary {
-  const seam = seamAt(scene, piece.from);
-  const token = tokenAt(scene.tokens, piece.from);
-  const isWord = piece.meaning.type === "word";
-  const joins = isWord ? wordJoinScore(scene, piece.from) : numberJoinScore(scene, piece);
-  const attached = seam.preposition !== "" || seam.article;
-  const isMidPhrase =
-    isContent(seam.previous) &&
-    seam.pause === PAUSE.none &&
-    !seam.link &&
-    !seam.lead &&
-    !seam.contact;
-  const startsProse = token.wordClass === "talk" || piece.meaning.type === "term";
+export function boundaryOf(scene: Scene, { from, to, meaning }: Piece): Boundary {
+  const { previous, pause, link, lead, article, preposition, contact } = seamAt(scene, from);
   return {
-    opens:
-      openingScore(scene, piece) +
-      danglingUnit(scene, piece) -
-      (isWord && token.wordClass === "term" ? 4 : 0) -
-      (isWord && token.wordClass === "vehicle" ? 2 : 0),
-    joins,
-    endsSection: seam.pause === PAUSE.line,
-    hangs: seam.preposition !== "",
-    followsCount:
-      (WORD_ACROSS_PAUSE[seam.pause] ?? 0) -
-      (seam.link || (seam.article && !seam.preposition) ? 3 : 0),
-    followsPrice:
-      (seam.link ? -4 : attached ? 0 : -1.5) +
-      (WORD_ACROSS_PAUSE[seam.pause] ?? 0) / 2 -
-      (token.wordClass === "term" ? 4 : 0),
-    trails: joins - (isPurpose(seam) && token.wordClass === "verb" ? 1.5 : 4.5),
-    digresses:
-      (seam.pause >= PAUSE.stop || piece.from === 0 ? -1 : -1.5) -
-      (isMidPhrase && !startsProse ? 1.5 : 0) -
-      (seam.preposition === "de" && !seam.link && seam.pause === PAUSE.none ? 1.5 : 0),
+    previous,
+    pause,
+    link,
+    lead,
+    article,
+    preposition,
+    contact,
+    meaning,
+    token: tokenAt(scene.tokens, from),
+    before: tokenAt(scene.tokens, from - 1),
+    next: following(scene.tokens, to),
+    isWord: meaning.type === "word",
+    parted: link || pause > PAUSE.none,
+    afterUnit: tokenAt(scene.tokens, from - 2).wordClass === "number" && !!unitOf(previous),
+    mention: scene.mentions[from],
+    afterMention: scene.mentions[from - 1] === "inside",
   };
 }
+
+/** By the pause crossed: none, a comma, a full stop, a new line. */
+const WORD_ACROSS = [0, -1.5, -5, -8];
+const NUMBER_ACROSS = [0, 0, -1.2, -4];
+
+const startsWork = ({ token }: Boundary) => isAction(token) || token.wordClass === "labour";
+const isMidPhrase = (b: Boundary) => isContent(b.previous) && !b.parted && !b.lead && !b.contact;
+const isPurpose = (b: Boundary) => PURPOSE.has(b.preposition);
+const isTermWord = (b: Boundary) => b.isWord && b.token.wordClass === "term";
+
+const OPENING_AFTER_PREPOSITION: Rule<Boundary>[] = [
+  [-0.5, (b) => b.lead || b.contact || b.pause > PAUSE.none],
+  [-2.5, (b) => IN_RETURN_FOR.has(b.preposition) && isMidPhrase(b)],
+  [-0.5, (b) => IN_RETURN_FOR.has(b.preposition)],
+  // "E de mão de obra 300", but not the second half of "limpeza das escadas e do hall".
+  [-0.5, (b) => b.link && (!b.isWord || b.token.wordClass === "labour" || !isContent(b.previous))],
+  [-3, (b) => b.link],
+  // "Pintura 800 de tinta vai 300".
+  [-2.5, (b) => b.previous.wordClass === "number" || isCurrency(b.previous)],
+  [-6, otherwise],
+];
+
+const OPENING: Rule<Boundary>[] = [
+  [0.5, (b) => b.pause >= PAUSE.stop],
+  [0.3, (b) => b.pause === PAUSE.comma],
+  [0.4, (b) => b.link],
+  // What came before the client's name was a title: "a edícula do seu Norberto".
+  [0.8, (b) => b.contact && isContent(b.previous) && b.previous.wordClass !== "verb"],
+  [0, (b) => b.lead || b.contact],
+  [-4, (b) => b.previous.wordClass === "verb"],
+  [0, (b) => b.article],
+  [-1, (b) => b.previous.wordClass === "number" && isPlural(b.token)],
+  [0, (b) => !isContent(b.previous)],
+  [-0.3, (b) => !b.isWord || startsWork(b) || b.mention === "starts"],
+  [-1, otherwise],
+];
+
+const OPENING_OUTRIGHT: Rule<Boundary>[] = [
+  [-4, (b) => b.isWord && b.mention === "inside"],
+  [0.3, (b) => LINE_HEADINGS.has(b.previous.singular)],
+  [-3, (b) => SUBORDINATORS.has(b.previous.key) && !b.lead && b.pause === PAUSE.none],
+];
+
+/** "4 unidades instalação" does not start a line as "4 metros de cano" does. */
+const unitDangles = ({ meaning, pause, next }: Boundary) =>
+  meaning.type === "quantity" &&
+  !!meaning.unit &&
+  !meaning.noun &&
+  pause < PAUSE.line &&
+  next.key !== "de";
+
+const POOR_OPENERS: Rule<Boundary>[] = [
+  [-4, isTermWord],
+  [-2, (b) => b.isWord && b.token.wordClass === "vehicle"],
+  [-1.5, (b) => unitDangles(b) && isAction(b.next)],
+  [-0.7, unitDangles],
+];
+
+/** The piece as the start of a new line. */
+export function opens(b: Boundary): number {
+  const usual = b.preposition ? OPENING_AFTER_PREPOSITION : OPENING;
+  return (firstOf(OPENING_OUTRIGHT, b) || firstOf(usual, b)) + firstOf(POOR_OPENERS, b);
+}
+
+const HANGING_WORD: Rule<Boundary>[] = [
+  [-1, (b) => b.lead],
+  [-2, (b) => b.lead && !isPurpose(b)],
+  [-1, (b) => b.link],
+];
+
+const followsThing = (b: Boundary) =>
+  !b.parted && b.previous.wordClass !== "verb" && b.previous.wordClass !== "number";
+
+const LOOSE_WORD: Rule<Boundary>[] = [
+  [-3, (b) => b.lead],
+  [-0.7, (b) => b.link],
+  [-2, (b) => b.contact],
+  [-2, (b) => LINE_HEADINGS.has(b.token.key)],
+  [-2.5, (b) => b.article && !isAction(b.previous) && !b.link],
+  [-1.5, (b) => startsWork(b) && followsThing(b)],
+  [-1, (b) => b.token.wordClass === "verb" && followsThing(b)],
+  [-1.2, (b) => b.afterUnit && !b.parted],
+  // With a price list, one entry's name ends where another's begins.
+  [-1.5, (b) => b.afterMention && isThing(b.token)],
+  [
+    -1.5,
+    (b) =>
+      b.mention === "starts" &&
+      b.previous.wordClass !== "number" &&
+      (!isAction(b.previous) || b.parted || isAction(b.token)),
+  ],
+];
+
+/** A count goes with the noun after it, which is this line's only if the work takes it. */
+const countsNext = ({ meaning, next }: Boundary) =>
+  meaning.type === "quantity" && (meaning.unit ? next.key === "de" : isContent(next));
+const isObject = (b: Boundary) =>
+  (isAction(b.previous) || (b.preposition !== "" && !b.link)) && b.pause === PAUSE.none && !b.lead;
+
+const NUMBER_AFTER_LINK: Rule<Boundary>[] = [
+  [0, (b) => b.meaning.type === "priceToCome"],
+  [-1.2, (b) => b.meaning.type === "price"],
+  [-1.5, (b) => b.lead],
+  [-3, otherwise],
+];
+
+const NUMBER: Rule<Boundary>[] = [
+  [-3, (b) => b.meaning.type === "size" && b.pause >= PAUSE.stop],
+  [-1.5, (b) => countsNext(b) && !isObject(b)],
+  [-1.5, (b) => countsNext(b) && !isObject(b) && b.next.key !== "de"],
+  [-2, (b) => countsNext(b) && b.contact && b.previous.wordClass !== "verb"],
+];
+
+/** The piece as more of a line that has its description. */
+export function joins(b: Boundary): number {
+  if (!b.isWord) {
+    return (
+      (NUMBER_ACROSS[b.pause] ?? 0) +
+      (b.link ? firstOf(NUMBER_AFTER_LINK, b) : 0) +
+      sumOf(NUMBER, b)
+    );
+  }
+  if (b.mention === "inside" && !b.preposition) return 0.3;
+  return (WORD_ACROSS[b.pause] ?? 0) + sumOf(b.preposition ? HANGING_WORD : LOOSE_WORD, b);
+}
+
+/** The piece as the first word after a quantity. */
+export const followsCount = (b: Boundary): number =>
+  (WORD_ACROSS[b.pause] ?? 0) + (b.link || (b.article && !b.preposition) ? -3 : 0);
+
+const AFTER_PRICE: Rule<Boundary>[] = [
+  [-4, isTermWord],
+  // "25 o metro e são 40 metros".
+  [-0.5, (b) => b.lead && b.meaning.type === "quantity"],
+  [-4, (b) => b.link],
+  [-1.5, (b) => !b.preposition && !b.article],
+];
+
+/** The piece as what a price, said first, is for: "80 pra podar". */
+export const followsPrice = (b: Boundary): number =>
+  (WORD_ACROSS[b.pause] ?? 0) / 2 + firstOf(AFTER_PRICE, b);
+
+/** The piece as more description after the price: "o teto, 20 o metro, pra pintar". */
+export const trails = (b: Boundary): number =>
+  joins(b) + (isPurpose(b) && b.token.wordClass === "verb" ? -1.5 : -4.5);
+
+const DIGRESSING: Rule<Boundary>[] = [
+  [-1, otherwise],
+  [-0.5, (b) => b.pause < PAUSE.stop],
+  [-1.5, (b) => isMidPhrase(b) && b.token.wordClass !== "talk" && b.meaning.type !== "term"],
+  [-1.5, (b) => b.preposition === "de" && !b.parted],
+];
+
+/** The piece as the start of prose. */
+export const digresses = (b: Boundary): number => sumOf(DIGRESSING, b);

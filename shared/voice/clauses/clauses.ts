@@ -1,13 +1,25 @@
 import type { Range } from "../tokens/token";
-import type { Deal, Heading, Intent, Piece, Price, PriceBasis, Quantity } from "./piece";
-import type { Step } from "./search";
+import type { Step } from "./paths";
+import {
+  type Deal,
+  type Heading,
+  type Intent,
+  isLineHeading,
+  type Meaning,
+  type Piece,
+  type Price,
+  type PriceBasis,
+  type Quantity,
+} from "./piece";
 
 /** What was said of one line, before it is set against the other lines and the price list. */
 export interface Statement extends Range {
   intent: Intent;
+  /** The word that gave the intent can mean nothing else. */
+  certain: boolean;
   /** The last "serviço" or "material" said, and whether it came straight before this line. */
   heading: { name: Heading; direct: boolean } | undefined;
-  /** The words and sizes of its description, and the quantity, in the order said. */
+  /** The words and sizes of its description, and its quantities, in the order said. */
   wording: Piece[];
   quantity?: Quantity;
   price?: Price;
@@ -15,10 +27,15 @@ export interface Statement extends Range {
   priceToCome: boolean;
 }
 
+/** Pieces that are about no line, and the position where the clause before them ended. */
+export interface ProseRun {
+  after: number;
+  pieces: Piece[];
+}
+
 export interface Clauses {
   statements: Statement[];
-  /** Runs of pieces that are about no line, each with the position where the clause before it ended. */
-  prose: { after: number; pieces: Piece[] }[];
+  prose: ProseRun[];
   deals: (Range & { deal: Deal })[];
 }
 
@@ -27,7 +44,8 @@ function addTo(statement: Statement, piece: Piece): void {
   statement.to = piece.to;
   switch (meaning.type) {
     case "quantity":
-      statement.quantity = meaning;
+      // "Dois ajudantes, três diárias" is six.
+      statement.quantity = { ...meaning, value: meaning.value * (statement.quantity?.value ?? 1) };
       statement.wording.push(piece);
       break;
     case "word":
@@ -52,39 +70,47 @@ function addTo(statement: Statement, piece: Piece): void {
       break;
     case "cue":
       statement.intent = meaning.intent;
+      statement.certain = meaning.certain;
       break;
   }
 }
+
+const isProse = (meaning: Meaning) =>
+  meaning.type === "term" ||
+  meaning.type === "prose" ||
+  (meaning.type === "heading" && !isLineHeading(meaning.heading));
 
 /** Groups a reading's steps into statements about lines, runs of prose, and deals. */
 export function groupClauses(steps: readonly Step[]): Clauses {
   const clauses: Clauses = { statements: [], prose: [], deals: [] };
   let statement: Statement | undefined;
-  let run: Piece[] | undefined;
-  let after = 0;
+  let run: ProseRun | undefined;
   let heading: Statement["heading"];
+  let after = 0;
 
   for (const { piece, opens } of steps) {
     const { meaning, from, to } = piece;
     if (meaning.type === "skip") continue;
-    const isLineHeading =
-      meaning.type === "heading" &&
-      (meaning.heading === "service" || meaning.heading === "material");
-    if (
-      meaning.type === "term" ||
-      meaning.type === "prose" ||
-      (meaning.type === "heading" && !isLineHeading)
-    ) {
-      if (!run) clauses.prose.push({ after, pieces: (run = []) });
-      run.push(piece);
+    if (isProse(meaning)) {
+      if (!run) clauses.prose.push((run = { after, pieces: [] }));
+      run.pieces.push(piece);
       continue;
     }
-    [run, after] = [undefined, to];
+    run = undefined;
+    after = to;
     if (meaning.type === "heading") heading = { name: meaning.heading, direct: true };
     else if (meaning.type === "deal") clauses.deals.push({ from, to, deal: meaning.deal });
     else {
       if (opens || !statement) {
-        statement = { from, to, intent: "add", heading, wording: [], priceToCome: false };
+        statement = {
+          from,
+          to,
+          intent: "add",
+          certain: true,
+          heading,
+          wording: [],
+          priceToCome: false,
+        };
         clauses.statements.push(statement);
         heading &&= { ...heading, direct: false };
       }

@@ -1,129 +1,192 @@
-import type { Boundary } from "./boundaries";
-import type { Meaning } from "./piece";
+import { firstOf, otherwise, type Rule, sumOf } from "../rules";
+import { COUNT_LEADS } from "../vocabulary/markers";
+import { type Boundary, followsCount, followsPrice, joins, trails } from "./boundaries";
+import type { PriceBasis, Quantity } from "./piece";
 
-// What has been heard of the clause in progress, as flags, so that equal states compare equal.
-export const IN_LINE = 1 << 0;
-export const IN_PROSE = 1 << 1;
-/** Prose under "pagamento" or "observação", where anything may be said. */
-export const IN_SECTION = 1 << 2;
-export const CORRECTING = 1 << 3;
-/** No price is needed: it is on the list, or still to come, or the line is being removed. */
-export const EXCUSED = 1 << 4;
-const DESCRIBED = 1 << 5;
-const COUNTED = 1 << 6;
-const SEVERAL = 1 << 7;
-const PRICED = 1 << 8;
-/** The price came after the description, which leaves little more to say. */
-const SEALED = 1 << 9;
-const BASED = 1 << 10;
-const PER_UNIT = 1 << 11;
-const LISTED = 1 << 12;
-/** Its unit says enough: "duas diárias". */
-const SELF_NAMED = 1 << 13;
-const AWAITS_NOUN = 1 << 14;
-/** "Vou ver o preço" came after the description, and ends it as a price would. */
-const TO_COME = 1 << 15;
-
+/** What has been heard of the clause in progress, as flags, so that equal states compare equal. */
 export type State = number;
 export type Move = readonly [state: State, score: number];
 
-const has = (state: State, flags: number) => (state & flags) !== 0;
+export const IN_LINE = 1 << 0;
+export const IN_PROSE = 1 << 1;
+/** Prose under "observação", where anything may be said. */
+export const IN_NOTES = 1 << 2;
+export const CORRECTING = 1 << 3;
+/** No price is needed: it is still to come, or the line is being changed or removed. */
+export const EXCUSED = 1 << 4;
+const DESCRIBED = 1 << 5;
+/** Its unit is description enough: "duas diárias". */
+const SELF_NAMED = 1 << 6;
+const LISTED = 1 << 7;
+const COUNTED = 1 << 8;
+const SEVERAL = 1 << 9;
+const MEASURED = 1 << 10;
+const AWAITS_NOUN = 1 << 11;
+const PRICED = 1 << 12;
+/** The price, or a promise of one, came after the description, which leaves little to add. */
+const SEALED = 1 << 13;
+/** It was said whether the price is for each or for all. */
+const BASED = 1 << 14;
+const PER_UNIT = 1 << 15;
+/** Prose under "pagamento", where numbers are expected. */
+export const IN_PAYMENT = 1 << 16;
+export const IN_SECTION = IN_NOTES | IN_PAYMENT;
 
-const RESUMING = { word: -3.5, number: -0.8 };
+const NAMED = DESCRIBED | SELF_NAMED;
+const STARTED = DESCRIBED | COUNTED | PRICED;
+
+export const has = (state: State, flags: number): boolean => (state & flags) !== 0;
+const flagIf = (condition: unknown, flags: number) => (condition ? flags : 0);
+
+const CLOSING_CORRECTION: Rule<State>[] = [
+  [2, (s) => has(s, NAMED) && has(s, PRICED)],
+  [1.5, (s) => has(s, PRICED | COUNTED)],
+  [0, (s) => has(s, EXCUSED) && has(s, NAMED)],
+  [-2, otherwise],
+];
+
+const CLOSING_UNFINISHED: Rule<State>[] = [
+  [-2, (s) => has(s, EXCUSED) && !has(s, STARTED)],
+  [-6, (s) => !has(s, NAMED)],
+  [1.5, (s) => has(s, EXCUSED)],
+  [0.2, (s) => has(s, LISTED) && has(s, COUNTED)],
+  [-0.2, (s) => has(s, LISTED)],
+  [-1.6, (s) => has(s, COUNTED)],
+  [-2, otherwise],
+];
+
+const CLOSING_WHOLE: Rule<State>[] = [
+  [2, otherwise],
+  [-1.5, (s) => has(s, PER_UNIT) && !has(s, SEVERAL)],
+  [-1.3, (s) => has(s, SEVERAL) && !has(s, BASED)],
+  // The price usually comes last.
+  [-0.7, (s) => !has(s, SEALED)],
+];
+
+function scoreClosing(state: State): number {
+  if (!has(state, IN_LINE)) return 0;
+  if (has(state, AWAITS_NOUN)) return -6;
+  if (has(state, CORRECTING)) return firstOf(CLOSING_CORRECTION, state);
+  const isWhole = has(state, NAMED) && has(state, PRICED);
+  return isWhole ? sumOf(CLOSING_WHOLE, state) : firstOf(CLOSING_UNFINISHED, state);
+}
+
+const closingScores = new Map<State, number>();
 
 /** What it is worth to end the clause here: a whole line gains, half of one loses. */
 export function closingScore(state: State): number {
-  if (!has(state, IN_LINE)) return 0;
-  const [described, priced, counted] = [
-    has(state, DESCRIBED | SELF_NAMED),
-    has(state, PRICED),
-    has(state, COUNTED),
-  ];
-  if (has(state, AWAITS_NOUN)) return -6;
-  if (has(state, CORRECTING)) {
-    if (priced || counted) return described && priced ? 2 : 1.5;
-    return has(state, EXCUSED) && described ? 0 : -2;
-  }
-  if (!described) return has(state, EXCUSED) && !priced && !counted ? -2 : -6;
-  if (!priced && has(state, EXCUSED)) return 1.5;
-  if (!priced) return (has(state, LISTED) ? -0.2 : -2) + (counted ? 0.4 : 0);
-  const rateWithoutCount = has(state, PER_UNIT) && !has(state, SEVERAL);
-  const countWithoutRate = has(state, SEVERAL) && !has(state, BASED);
-  return (
-    2 - (rateWithoutCount ? 1.5 : 0) - (countWithoutRate ? 1.3 : 0) - (has(state, SEALED) ? 0 : 0.7)
-  );
+  let score = closingScores.get(state);
+  if (score === undefined) closingScores.set(state, (score = scoreClosing(state)));
+  return score;
 }
 
-/** A line that is broken off by a correction is not blamed for being unfinished. */
-export const interruptedScore = (state: State): number =>
-  has(state, IN_LINE) && !has(state, DESCRIBED | COUNTED | PRICED)
-    ? 0
-    : Math.max(closingScore(state), has(state, DESCRIBED) ? -0.5 : -1.5);
+/** A line that a correction breaks off is hardly blamed for being unfinished. */
+export function interruptedScore(state: State): number {
+  if (!has(state, STARTED)) return 0;
+  return Math.max(closingScore(state), has(state, DESCRIBED) ? -0.5 : -1.5);
+}
 
 /** A line that still lacks its price may be picked up again after an aside. */
-export const mayResume = (state: State): boolean =>
-  has(state, IN_LINE) && has(state, DESCRIBED) && !has(state, PRICED);
+export const mayResume = (state: State): boolean => has(state, DESCRIBED) && !has(state, PRICED);
 
-function describe(state: State, boundary: Boundary, isWord: boolean): number {
+const WEIGHT = {
+  resumingWords: -3.5,
+  resumingFigures: -0.8,
+  sizeOfNothing: -4.5,
+  countAfterPrice: -2,
+  countAfterRate: -0.3,
+  secondCount: -1,
+  basisBeforePrice: -0.7,
+  basisBeforeCount: -2.5,
+  priceWaived: -2.5,
+  excuseFirst: -1.3,
+};
+
+function describing(state: State, boundary: Boundary): number {
+  if (has(state, DESCRIBED)) {
+    if (has(state, SEALED)) return trails(boundary);
+    return joins(boundary) + (has(state, IN_PROSE) ? WEIGHT.resumingWords : 0);
+  }
+  if (!boundary.isWord) {
+    const isElliptical = has(state, COUNTED) && boundary.preposition !== "";
+    return isElliptical || has(state, CORRECTING) ? -0.5 : WEIGHT.sizeOfNothing;
+  }
+  if (has(state, PRICED)) return followsPrice(boundary) - (has(state, SEALED) ? 1 : 0);
+  return has(state, COUNTED) ? followsCount(boundary) : 0;
+}
+
+function joining(state: State, boundary: Boundary): number {
+  if (!has(state, STARTED)) return 0;
+  return joins(boundary) + (has(state, IN_PROSE) ? WEIGHT.resumingFigures : 0);
+}
+
+function counting(state: State, next: State, said: Quantity, boundary: Boundary): Move | undefined {
+  // A second figure may measure the first: "um ajudante 3 diárias", "uma parede de 12 m²".
+  const isTime = said.unit === "diária" || said.unit === "h";
+  const measures =
+    !has(state, MEASURED | PRICED) &&
+    has(state, DESCRIBED) &&
+    (isTime || (said.unit === "m²" && !has(state, SEVERAL)));
+  if (has(state, COUNTED) && !measures) return undefined;
+
+  const flags =
+    flagIf(said.value !== 1, SEVERAL) |
+    flagIf(said.unit, MEASURED) |
+    flagIf(said.noun, SELF_NAMED) |
+    flagIf(said.awaitsNoun, AWAITS_NOUN);
+  let score =
+    has(state, PRICED) && !has(state, DESCRIBED)
+      ? followsPrice(boundary)
+      : joining(state, boundary);
+  if (has(state, COUNTED)) score += WEIGHT.secondCount;
   if (has(state, SEALED))
-    return has(state, DESCRIBED) ? boundary.trails : boundary.followsPrice - 1;
-  if (has(state, TO_COME) && has(state, DESCRIBED)) return boundary.trails;
-  if (has(state, DESCRIBED)) return boundary.joins + (has(state, IN_PROSE) ? RESUMING.word : 0);
-  if (has(state, PRICED)) return isWord ? boundary.followsPrice : -4;
-  if (has(state, COUNTED)) return isWord ? boundary.followsCount : boundary.hangs ? -0.5 : -4;
-  return isWord || has(state, CORRECTING) ? 0 : -5;
+    score +=
+      has(state, PER_UNIT) || COUNT_LEADS.has(boundary.before.key)
+        ? WEIGHT.countAfterRate
+        : WEIGHT.countAfterPrice;
+  return [next | COUNTED | flags, score];
+}
+
+function basing(state: State, next: State, said: PriceBasis, boundary: Boundary): Move | undefined {
+  const flags =
+    flagIf(said.basis === "each", PER_UNIT) |
+    flagIf(said.count, SEVERAL) |
+    flagIf(said.noun, SELF_NAMED);
+  if (!has(state, STARTED | CORRECTING) && (said.basis === "total" || (said.unit && !said.noun)))
+    return undefined;
+  const early = has(state, COUNTED) ? WEIGHT.basisBeforePrice : WEIGHT.basisBeforeCount;
+  return [next | BASED | flags, joining(state, boundary) + (has(state, PRICED) ? 0 : early)];
 }
 
 /** The line with one more piece in it, or nothing where it has no room for one. */
-export function extend(state: State, meaning: Meaning, boundary: Boundary): Move | undefined {
+export function extend(state: State, boundary: Boundary): Move | undefined {
+  const { meaning } = boundary;
   const next = state & ~(IN_PROSE | AWAITS_NOUN);
-  const started = has(state, DESCRIBED | COUNTED | PRICED);
-  const joining = (started ? boundary.joins : 0) + (has(state, IN_PROSE) ? RESUMING.number : 0);
-  const sealing = has(state, DESCRIBED | SELF_NAMED) ? SEALED : 0;
+  const sealed = flagIf(has(state, NAMED), SEALED);
   switch (meaning.type) {
     case "word":
-      return [next | DESCRIBED | (meaning.listed ? LISTED : 0), describe(state, boundary, true)];
-    case "size":
+      return [next | DESCRIBED | flagIf(meaning.listed, LISTED), describing(state, boundary)];
+    case "size": {
       // "E uma de 12 mil" repeats the line before, which may well be on the list.
-      return [
-        next | DESCRIBED | (has(state, DESCRIBED) ? 0 : LISTED),
-        describe(state, boundary, false),
-      ];
-    case "quantity": {
-      if (has(state, COUNTED)) return undefined;
-      const late = has(state, SEALED) ? (has(state, PER_UNIT) ? -0.5 : -2) : 0;
-      const score = has(state, PRICED) && !has(state, DESCRIBED) ? boundary.followsPrice : joining;
-      return [
-        next |
-          COUNTED |
-          (meaning.value === 1 ? 0 : SEVERAL) |
-          (meaning.noun ? SELF_NAMED : 0) |
-          (meaning.awaitsNoun ? AWAITS_NOUN : 0),
-        score + late,
-      ];
+      const repeats = has(state, COUNTED) && !has(state, DESCRIBED);
+      return [next | DESCRIBED | flagIf(repeats, LISTED), describing(state, boundary)];
     }
+    case "quantity":
+      return counting(state, next, meaning, boundary);
+    case "basis":
+      return basing(state, next, meaning, boundary);
     case "price": {
       if (has(state, PRICED)) return undefined;
-      const basis = meaning.basis ? BASED | (has(state, COUNTED) ? PER_UNIT : 0) : 0;
-      return [next | PRICED | sealing | basis, joining];
-    }
-    case "basis": {
-      const perUnit = meaning.basis === "each" ? PER_UNIT : 0;
-      const counts = meaning.count === undefined ? 0 : SEVERAL;
-      const misplaced = has(state, PRICED) ? 0 : has(state, COUNTED) ? -0.7 : -2.5;
-      return started || has(state, CORRECTING)
-        ? [next | BASED | perUnit | counts, joining + misplaced]
-        : undefined;
+      const based = flagIf(meaning.basis, BASED | flagIf(has(state, COUNTED), PER_UNIT));
+      return [next | PRICED | sealed | based, joining(state, boundary)];
     }
     case "free":
-      return [
-        next | PRICED | BASED | sealing,
-        started ? joining - (has(state, PRICED) ? 2.5 : 0) : -1,
-      ];
-    case "priceToCome":
-      return has(state, PRICED)
-        ? undefined
-        : [next | EXCUSED | (sealing ? TO_COME : 0), started ? joining : -1.5];
+    case "priceToCome": {
+      if (has(state, PRICED) && meaning.type !== "free") return undefined;
+      const flags = meaning.type === "free" ? PRICED | BASED : EXCUSED;
+      const score = has(state, STARTED) ? joining(state, boundary) : WEIGHT.excuseFirst;
+      return [next | flags | sealed, score + (has(state, PRICED) ? WEIGHT.priceWaived : 0)];
+    }
     default:
       return undefined;
   }

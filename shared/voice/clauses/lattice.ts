@@ -1,75 +1,101 @@
+import { isFirstName } from "../contact/proper-names";
+import { unitOf } from "../numbers/units";
 import type { WordClass } from "../tokens/lexicon";
-import { isAction, isGlue, tokenAt } from "../tokens/token";
+import { following, isAction, isContent, isGlue, tokenAt } from "../tokens/token";
+import { MEASURING_UNITS } from "../vocabulary/measures";
+import { basesAt } from "./basis-pieces";
+import { afterCorrection } from "../tokens/corrections";
+import { dimensionsAt } from "./dimension-pieces";
+import { type NumberSpot, spotOf } from "./number-spot";
 import { phrasePiecesAt } from "./phrase-pieces";
 import { type Piece, pieceOf } from "./piece";
-import { basesAt, pricesAt } from "./price-pieces";
-import { quantitiesAt } from "./quantity-pieces";
+import { pricesAt } from "./price-pieces";
+import { quantitiesOf } from "./quantity-pieces";
 import type { Scene } from "./scene";
-import { isUsualSize, sizesAt } from "./size-pieces";
+import { sizesOf } from "./size-pieces";
+
+type Fit = readonly [inLine: number, inProse: number];
 
 /** How a word scores inside a description, and inside prose. */
-const WORD_FIT: Partial<Record<WordClass, [line: number, prose: number]>> = {
+const WORD_FIT: Partial<Record<WordClass, Fit>> = {
   verb: [0.3, -0.5],
   work: [0.4, -0.8],
   labour: [0.5, -1.2],
-  vehicle: [0, 0.3],
   supply: [0.4, -0.6],
   fixture: [0.3, -0.5],
+  vehicle: [0, 0.3],
   term: [-1, 0.2],
 };
-const OTHER_WORD_FIT = [0, -0.3] as const;
-const TALK_IN_PROSE = 0.3;
-const NUMBER_IN_PROSE = -2.5;
-const MONEY_IN_PROSE = -2;
+const OTHER_WORD_FIT: Fit = [0, -0.3];
+const STRAY_UNIT_FIT: Fit = [-2, -0.3];
+const PERSON_FIT: Fit = [-1.5, 0.3];
+const IN_PROSE = { talk: 0.3, usualSize: 0, article: -0.3, number: -2.5, money: -2 };
+/** A second "um" in a line is only an article: "fazer um reparo com uma chapa". */
+const SPARE_ARTICLE = -2;
+const SLIP = 1;
 
-function wordsAt(scene: Scene, from: number): Piece[] {
+const skip = (from: number, to: number, score = 0) => pieceOf(from, to, score, { type: "skip" });
+const prose = (from: number, to: number, score: number, stray = false) =>
+  pieceOf(from, to, score, { type: "prose", stray });
+
+function wordAt(scene: Scene, from: number): Piece[] {
   const token = tokenAt(scene.tokens, from);
   const to = from + 1;
-  const money = scene.amounts[from]?.find(({ marked }) => marked);
-  const number = money ?? scene.numerals[from]?.[0];
-  if (number) {
-    const isArticle = number.to === to && !token.digits && number.value <= 1;
-    if (!money && isUsualSize(scene, from, number.value))
-      return [pieceOf(from, number.to, 0, { type: "prose", money: false })];
-    const score = money ? MONEY_IN_PROSE : isArticle ? -0.3 : NUMBER_IN_PROSE;
-    const prose = pieceOf(from, number.to, score, { type: "prose", money: !isArticle });
-    // A second "um" in a line is only an article: "fazer um reparo com uma chapa".
-    return isArticle ? [prose, pieceOf(from, to, -2, { type: "skip" })] : [prose];
-  }
-  if (isGlue(token)) return [pieceOf(from, to, 0, { type: "skip" })];
+  if (isGlue(token)) return [skip(from, to)];
+  if (token.wordClass === "talk") return [prose(from, to, IN_PROSE.talk)];
+  if (token.key === "duzia")
+    return [
+      pieceOf(from, to, 0, { type: "quantity", value: 12 }),
+      prose(from, to, IN_PROSE.number),
+    ];
 
-  if (token.wordClass === "talk")
-    return [pieceOf(from, to, TALK_IN_PROSE, { type: "prose", money: false })];
-
+  const unit = unitOf(token);
+  const isStrayUnit = unit !== undefined && MEASURING_UNITS.includes(unit);
+  const isPerson = token.capitalised && token.wordClass === "unknown" && isFirstName(token);
+  const [inLine, inProse] = isStrayUnit
+    ? STRAY_UNIT_FIT
+    : isPerson
+      ? PERSON_FIT
+      : (WORD_FIT[token.wordClass] ?? OTHER_WORD_FIT);
   const mention = scene.mentions[from];
-  const [inLine, inProse] = WORD_FIT[token.wordClass] ?? OTHER_WORD_FIT;
-  return [
-    pieceOf(from, to, inLine, {
-      type: "word",
-      listed: mention === "starts" || (mention === "known" && !isAction(token)),
-    }),
-    pieceOf(from, to, inProse, { type: "prose", money: false }),
-  ];
+  const listed = mention === "starts" || (mention === "known" && !isAction(token));
+  return [pieceOf(from, to, inLine, { type: "word", listed }), prose(from, to, inProse)];
 }
 
-/** Everything that the tokens from this position on may mean. There is always at least one way on. */
+/** The number as no part of any line. */
+function passedOver(scene: Scene, { from, to, value, first, usual, whole }: NumberSpot): Piece[] {
+  if (usual) return [prose(from, to, IN_PROSE.usualSize)];
+  const pieces =
+    value <= 1 && !first.digits
+      ? [prose(from, to, IN_PROSE.article), skip(from, to, SPARE_ARTICLE)]
+      : [prose(from, to, IN_PROSE.number, true)];
+  // "Três, não, quatro tomadas".
+  const again =
+    whole && !isContent(tokenAt(scene.tokens, from - 1)) ? afterCorrection(scene, to) : undefined;
+  const count = again === undefined ? undefined : scene.numerals[again]?.[0];
+  if (again && count && isContent(following(scene.tokens, count.to)))
+    pieces.push(skip(from, again, SLIP));
+  return pieces;
+}
+
+function numberAt(scene: Scene, from: number): Piece[] {
+  const spots = (scene.numerals[from] ?? []).map((numeral) => spotOf(scene, from, numeral));
+  const money = scene.amounts[from]?.find(({ marked }) => marked);
+  const [likeliest] = spots;
+  const pieces = money ? [prose(from, money.to, IN_PROSE.money, true)] : [];
+  if (!likeliest) return pieces;
+  if (!money) pieces.push(...passedOver(scene, likeliest));
+  for (const spot of spots) pieces.push(...quantitiesOf(scene, spot), ...sizesOf(scene, spot));
+  return [...pieces, ...dimensionsAt(scene, from)];
+}
+
+/** Everything that the tokens from this position on may mean. There is always a way on. */
 export function piecesAt(scene: Scene, from: number): Piece[] {
-  if (scene.taken[from]) return [pieceOf(from, from + 1, 0, { type: "skip" })];
-  const pieces = [
-    ...wordsAt(scene, from),
-    ...phrasePiecesAt(scene, from),
-    ...pricesAt(scene, from),
-    ...basesAt(scene, from),
-  ];
-  if (
-    tokenAt(scene.tokens, from).wordClass === "number" ||
-    tokenAt(scene.tokens, from).key === "duzia" ||
-    scene.numerals[from]?.length
-  ) {
-    pieces.push(...quantitiesAt(scene, from), ...sizesAt(scene, from));
-  }
-  const free = pieces.filter(({ to }) => !scene.taken.slice(from, to).includes(true));
-  return free.some(({ meaning }) => meaning.type === "prose" || meaning.type === "skip")
-    ? free
-    : [...free, pieceOf(from, from + 1, NUMBER_IN_PROSE, { type: "prose", money: true })];
+  if (scene.taken[from]) return [skip(from, from + 1)];
+  const isNumber = (scene.amounts[from]?.length ?? 0) > 0;
+  const pieces = (isNumber ? numberAt(scene, from) : wordAt(scene, from))
+    .concat(phrasePiecesAt(scene, from), pricesAt(scene, from), basesAt(scene, from))
+    .filter(({ to }) => to === from + 1 || !scene.taken.slice(from, to).includes(true));
+  const leadsOn = pieces.some(({ meaning }) => meaning.type === "prose" || meaning.type === "skip");
+  return leadsOn ? pieces : [...pieces, prose(from, from + 1, IN_PROSE.number, true)];
 }

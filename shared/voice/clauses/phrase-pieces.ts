@@ -1,98 +1,46 @@
-import { valueByWord } from "../tokens/keys";
-import { type Match, phraseBook, phrasesAt } from "../tokens/patterns";
-import { following, isContent, PAUSE, tokenAt } from "../tokens/token";
-import type { DiscountRule } from "../types";
+import { phraseBook, phrasesAt } from "../tokens/patterns";
+import { following, isGlue, PAUSE, tokenAt } from "../tokens/token";
+import { DUE_LEADS, MATERIAL_ADJECTIVES } from "../vocabulary/markers";
 import * as phrases from "../vocabulary/phrases";
 import { TERM_PHRASES, type Topic } from "../vocabulary/terms";
-import { type Heading, type Meaning, type Piece, pieceOf } from "./piece";
-import { centsOf, MARKED_MONEY } from "./price-pieces";
+import { DEAL_READERS } from "./deal-pieces";
+import { type Reader, scored } from "./phrase-reader";
+import { type Heading, isLineHeading, type Meaning, type Piece } from "./piece";
 import { type Scene, seamAt } from "./scene";
 
-/** Makes a piece of a matched phrase, or turns it down on seeing the words around it. */
-type Reader = (match: Match<unknown>, scene: Scene) => Piece | undefined;
-
-const daysIn = valueByWord(phrases.DAYS_IN, Number);
-/** A longer phrase beats the shorter ones inside it. */
-const PER_TOKEN = 0.25;
-
-function scored({ from, to, number }: Match<unknown>, score: number, meaning: Meaning): Piece {
-  const numberFit = number ? (number.marked ? MARKED_MONEY : 0) - number.cost : 0;
-  return pieceOf(from, to, score + numberFit + PER_TOKEN * (to - from), meaning);
-}
+const WEIGHT = {
+  section: 5,
+  labelledKeyword: 2,
+  keyword: 1.5,
+  keywordInPhrase: -1,
+  term: 1.7,
+  time: 1,
+  document: 6,
+};
 
 const plain =
   (score: number, meaning: Meaning): Reader =>
   (match) =>
     scored(match, score, meaning);
 
-const discount =
-  (type: DiscountRule["type"], score: number): Reader =>
-  (match, { tokens }) => {
-    const said = match.number?.value ?? 0;
-    const next = following(tokens, match.to);
-    const isCount =
-      type !== "percent" &&
-      !match.number?.marked &&
-      match.to === match.number?.to &&
-      (said < 5 || next.key === "%" || (isContent(next) && next.key !== next.singular));
-    if (isCount || (type === "percent" && said > 100)) return undefined;
-    const rule = { type, value: type === "percent" ? said : centsOf(said) };
-    return scored(match, score, { type: "deal", deal: { type: "discount", rule } });
-  };
-
-const sum =
-  (score: number): Reader =>
-  (match) =>
-    scored(match, score, {
-      type: "deal",
-      deal: { type: "sum", cents: centsOf(match.number?.value ?? 0) },
-    });
-
-const validity: Reader = (match, { tokens, numerals }) => {
-  const count = numerals[match.to]?.[0];
-  const at = count?.to ?? match.to;
-  const period = following(tokens, at);
-  const inHours = /^(h|hora|hr|hs|hrs)$/.test(period.singular);
-  const days = inHours ? 1 / 24 : daysIn.get(period.key);
-  if (!count || (!days && tokenAt(tokens, match.from).key !== "validade") || period.key === "/")
-    return undefined;
-  const to =
-    at + (days ? 1 : 0) + (/^(uteis|corridos)$/.test(following(tokens, at + 1).key) ? 1 : 0);
-  const deal = { type: "validity", days: Math.ceil(count.value * (days ?? 1)) } as const;
-  return scored({ ...match, to }, 5, { type: "deal", deal });
-};
-
-/** "15 dias de validade". */
-const validityAfter: Reader = (match, { tokens }) => {
-  const days = daysIn.get(tokenAt(tokens, match.number?.to ?? 0).key);
-  if (!days || !match.number) return undefined;
-  return scored(match, 5, {
-    type: "deal",
-    deal: { type: "validity", days: match.number.value * days },
-  });
-};
-
-const ADJECTIVE =
-  /^(eletric|hidraulic|divers|necessari|complet|tod|nov|usad|origin|basic|extra|gera)/;
-
 const heading =
   (name: Heading): Reader =>
   (match, scene) => {
+    const meaning = { type: "heading", heading: name } as const;
+    if (!isLineHeading(name)) return scored(match, WEIGHT.section, meaning);
+
     const next = following(scene.tokens, match.to);
     const { preposition, article } = seamAt(scene, match.from);
-    const isLineHeading = name === "service" || name === "material";
-    // "Material de pintura" and "material elétrico" are lines of their own.
-    const isNamed =
-      ADJECTIVE.test(next.key) ||
+    // "Material de pintura" and "material elétrico" are lines, and "material ele compra" a note.
+    const isSubject =
+      MATERIAL_ADJECTIVES.has(next.singular) ||
       next.wordClass === "talk" ||
       (name === "material" && next.wordClass === "preposition");
-    if (isLineHeading && isNamed) return undefined;
-    const weak = isLineHeading && (article || (preposition !== "" && preposition !== "de"));
+    if (isSubject || match.to === scene.tokens.length) return undefined;
+    if (article || (preposition && preposition !== "de"))
+      return scored(match, WEIGHT.keywordInPhrase, meaning);
     const labelled = tokenAt(scene.tokens, match.to).pause > PAUSE.none;
-    return scored(match, isLineHeading ? (weak ? -1 : labelled ? 2 : 1.5) : 5, {
-      type: "heading",
-      heading: name,
-    });
+    return scored(match, labelled ? WEIGHT.labelledKeyword : WEIGHT.keyword, meaning);
   };
 
 const term =
@@ -100,21 +48,38 @@ const term =
   (match, scene) => {
     // "No início" and "quando terminar" date a payment; "começo segunda" is the schedule.
     const { preposition, previous } = seamAt(scene, match.from);
-    const dates =
+    const isDue =
       preposition !== "" ||
-      /^(quando|que|metade|resto|restante)$/.test(previous.key) ||
+      DUE_LEADS.has(previous.key) ||
       tokenAt(scene.tokens, match.from - 1).key === "%";
-    const topic = said === "schedule" && dates && !match.number ? "time" : said;
-    return scored(match, topic === "time" ? 1 : 1.7, { type: "term", topic });
+    const topic = said === "schedule" && isDue && !match.number ? "time" : said;
+    return scored(match, topic === "time" ? WEIGHT.time : WEIGHT.term, { type: "term", topic });
   };
 
+/** "CPF 123.456.789-00": however its digits are grouped, none is a price. */
+const document =
+  (topic: Topic): Reader =>
+  (match, { tokens, transcript }) => {
+    let to = match.to;
+    while (tokenAt(tokens, to).key && isGlue(tokenAt(tokens, to))) to++;
+    if (!/\d/.test(tokenAt(tokens, to++).key)) return undefined;
+    const isAttached = (at: number) =>
+      !/\s/.test(transcript.slice(tokenAt(tokens, at - 1).end, tokenAt(tokens, at).start));
+    while (to < tokens.length && isAttached(to)) to++;
+    return scored({ ...match, to }, WEIGHT.document, { type: "term", topic });
+  };
+
+const readersFor = <Name extends string>(
+  table: Record<Name, string[]>,
+  reader: (name: Name) => Reader,
+) => (Object.keys(table) as Name[]).map((name): [string[], Reader] => [table[name], reader(name)]);
+
 const book = phraseBook<Reader>([
-  ...Object.entries(phrases.HEADINGS).map(
-    ([name, patterns]) => [patterns, heading(name as Heading)] as [string[], Reader],
-  ),
-  ...Object.entries(TERM_PHRASES).map(
-    ([topic, patterns]) => [patterns, term(topic as Topic)] as [string[], Reader],
-  ),
+  ...readersFor(phrases.HEADINGS, heading),
+  ...readersFor(TERM_PHRASES, term),
+  ...DEAL_READERS,
+  ...readersFor<keyof typeof phrases.DOCUMENTS>(phrases.DOCUMENTS, document),
+  [phrases.EMPTY_PHRASES, plain(2, { type: "skip" })],
   [phrases.EACH, plain(2, { type: "basis", basis: "each" })],
   [phrases.TOTAL, plain(1.5, { type: "basis", basis: "total" })],
   [phrases.FREE, plain(3, { type: "free" })],
@@ -122,14 +87,7 @@ const book = phraseBook<Reader>([
   [phrases.CORRECTIONS, plain(2, { type: "cue", intent: "correct", certain: true })],
   [["não"], plain(-0.5, { type: "cue", intent: "correct", certain: false })],
   [phrases.REMOVALS, plain(1, { type: "cue", intent: "remove", certain: true })],
-  [phrases.DISCOUNTS.percent, discount("percent", 5)],
-  [phrases.DISCOUNTS.amount, discount("amount", 4)],
-  [phrases.DISCOUNTS.closeAt, discount("closeAt", 5)],
-  [phrases.OFFERS, discount("closeAt", 1.5)],
-  [phrases.SUMS, sum(2)],
-  [phrases.BARE_SUMS, sum(0)],
-  [phrases.VALIDITY, validity],
-  [["# dias|dia|semana|semanas|mês|meses de validade"], validityAfter],
+  [phrases.REFUSALS, plain(1.5, { type: "cue", intent: "remove", certain: false })],
 ]);
 
 export function phrasePiecesAt(scene: Scene, from: number): Piece[] {

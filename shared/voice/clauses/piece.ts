@@ -7,6 +7,8 @@ import type { Topic } from "../vocabulary/terms";
 /** Whether a price is for one unit or for the whole line. */
 export type Basis = "each" | "total";
 export type Heading = keyof typeof HEADINGS;
+export const isLineHeading = (heading: Heading): boolean =>
+  heading === "service" || heading === "material";
 export type Intent = "add" | "correct" | "remove";
 
 /** A figure about the whole quote. */
@@ -30,6 +32,8 @@ export interface Size {
   text: string;
   /** What it measures, in case the price turns out to be by that unit. */
   measure?: { value: number; unit: Unit };
+  /** Nothing but its place suggests that it is a size. */
+  guessed?: boolean;
 }
 
 export interface Price {
@@ -45,7 +49,12 @@ export interface PriceBasis {
   type: "basis";
   basis: Basis;
   unit?: Unit;
+  /** The quantity that "as duas" gives. */
   count?: number;
+  /** How many the price buys: 12 for "a dúzia". */
+  per?: number;
+  /** The unit's word, where it can name the line: "a diária é 180". */
+  noun?: string;
 }
 
 export type Meaning =
@@ -61,8 +70,8 @@ export type Meaning =
   | { type: "cue"; intent: Intent; certain: boolean }
   | { type: "deal"; deal: Deal }
   | { type: "term"; topic: Topic }
-  /** A number or word that can only be part of prose. */
-  | { type: "prose"; money: boolean };
+  /** A word of prose; `stray` if it is a number that nothing explains. */
+  | { type: "prose"; stray: boolean };
 
 /** One thing that a few tokens may mean. Pieces overlap, and the search picks a row of them. */
 export interface Piece extends Range {

@@ -1,134 +1,76 @@
-import type { Amount } from "../numbers/amounts";
-import { unitAt, unitOf } from "../numbers/units";
-import { following, isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
+import { type Rule, sumOf } from "../rules";
+import { isContent, isPlural, PAUSE, tokenAt } from "../tokens/token";
+import { NOT_A_PRICE, OF } from "../vocabulary/markers";
+import { type NumberSpot, spotOf } from "./number-spot";
 import { type Basis, type Piece, pieceOf } from "./piece";
-import { type Scene, seamAt } from "./scene";
-import { isUsualSize, sizeUnitAt } from "./size-pieces";
+import type { Scene } from "./scene";
 
-const PREFIXES: Record<string, Basis | undefined> = {
-  a: "each",
-  à: "each",
-  x: "each",
-  por: undefined,
-};
-
+/** What "R$" or "reais" adds to any reading that takes the number as money. */
 export const MARKED_MONEY = 4;
+
 export const centsOf = (reais: number): number => Math.round(reais * 100);
 
-/** How much a number with no "reais" looks like a price. */
-function scoreUnmarked(scene: Scene, from: number, amount: Amount, prefixed: boolean): number {
-  const { tokens } = scene;
-  const next = following(tokens, amount.to);
-  const last = tokenAt(tokens, amount.to - 1);
-  const whole = Number.isInteger(amount.value);
-  const seam = seamAt(scene, from);
-  let score = prefixed ? 2 : seam.lead && seam.preposition !== "de" ? 0.7 : 0;
-  if (next.glued && next.key !== "/" && next.key !== "cada") score -= 6;
-  if (next.key === "%" || sizeUnitAt(scene, amount.to)) score -= 4;
-  else if (unitAt(tokens, amount.to) && (next.key !== next.singular || next.key.length < 3))
-    score -= 4;
-  else if (isPlural(next)) score -= amount.value <= 20 && whole ? 3 : 0.7;
-  if (
-    last.key === "duas" ||
-    last.key === "uma" ||
-    amount.value === 0 ||
-    (amount.value < 1 && !last.digits)
-  )
-    score -= 4;
-  if (!prefixed && whole && amount.value < 10) score -= amount.value < 3 ? 4.5 : 3;
-  if (!prefixed && whole && amount.value <= 20 && isContent(next) && next.wordClass !== "term")
-    score -= 0.5;
-  if (/,\d\d$/.test(last.text)) score += 1;
-  if (tokenAt(tokens, from).key === "por" && amount.value < 10) score -= 3;
-  if (prefixed) return score;
-  if (amount.value > 20_000) score -= 1;
-  if (/^d[eoa]$/.test(seam.preposition) && !seam.lead) score -= 1;
-  if (tokenAt(tokens, from - 1).key === "sao" && whole && amount.value <= 30) score -= 3.5;
-  if (!seam.lead && isUsualSize(scene, from, amount.value))
-    score -= seam.previous.wordClass === "vehicle" || amount.value > 1_000 ? 4 : 0.5;
-  if (last.key === "um") score -= 2;
-  return score;
-}
+/** The words that lead into a price, and what each says of its basis. */
+const PREFIXES = new Map<string, Basis | undefined>([
+  ["a", "each"],
+  ["à", "each"],
+  ["x", "each"],
+  ["vezes", "each"],
+  ["por", undefined],
+]);
+const PREFIXED = { marked: 1, unmarked: 2 };
+
+const hasUnit = ({ unit, next }: NumberSpot) => !!unit && (isPlural(next) || next.key.length < 3);
+const hasCents = ({ last }: NumberSpot) => /,\d\d$/.test(last.text);
+const isCountSized = ({ whole, value }: NumberSpot) => whole && value <= 20;
+const countsNext = (n: NumberSpot) => isPlural(n.next) && !n.sizeUnit && !hasUnit(n);
+
+/** Signs against any number without "reais" being a price. */
+const UNMARKED: Rule<NumberSpot>[] = [
+  [-6, ({ next }) => next.glued && next.key !== "/" && next.key !== "cada"],
+  [-4, (n) => n.next.key === "%" || !!n.sizeUnit || (hasUnit(n) && !hasCents(n))],
+  [-0.7, countsNext],
+  [-2.3, (n) => countsNext(n) && isCountSized(n)],
+  [
+    -4,
+    (n) => n.value === 0 || (NOT_A_PRICE.has(n.last.key) && (n.value < 2 || n.last.key === "duas")),
+  ],
+  [1, hasCents],
+  // "Dois por três".
+  [-3, (n) => n.first.key === "por" && n.value < 10],
+];
+
+/** The same, for a number that has no "a" or "por" either. */
+const BARE: Rule<NumberSpot>[] = [
+  [0.7, ({ seam }) => seam.lead && seam.preposition !== "de"],
+  [-1, ({ seam }) => !seam.lead && OF.has(seam.preposition)],
+  [-3, (n) => n.whole && n.value < 10],
+  [-1.5, (n) => n.whole && n.value < 3],
+  [-0.5, (n) => isCountSized(n) && isContent(n.next) && n.next.wordClass !== "term"],
+  [-1, (n) => n.value > 20_000],
+  [-3.5, (n) => n.before.key === "sao" && n.whole && n.value <= 30],
+  [-0.5, (n) => n.usual && !n.seam.lead],
+  [
+    -3.5,
+    (n) => n.usual && !n.seam.lead && (n.value > 1_000 || n.seam.previous.wordClass === "vehicle"),
+  ],
+];
 
 export function pricesAt(scene: Scene, from: number): Piece[] {
-  const { key } = tokenAt(scene.tokens, from);
-  const prefixed =
-    Object.hasOwn(PREFIXES, key) && tokenAt(scene.tokens, from + 1).pause < PAUSE.stop;
-  const amounts = scene.amounts[from + (prefixed ? 1 : 0)] ?? [];
-  return amounts.map((amount) => {
-    const fit = amount.marked
-      ? MARKED_MONEY + (prefixed ? 1 : 0)
-      : scoreUnmarked(scene, from, amount, prefixed);
-    return pieceOf(from, amount.to, fit - amount.cost, {
-      type: "price",
-      cents: centsOf(amount.value),
-      basis: prefixed ? PREFIXES[key] : undefined,
-      marked: amount.marked,
-    });
-  });
-}
-
-const RECENT = 12;
-
-/** Whether the noun at this position was said just before, as in "3 portas a 80 a porta". */
-export function repeatsNoun({ tokens }: Scene, at: number): boolean {
-  const noun = following(tokens, at);
-  return (
-    isContent(noun) &&
-    tokens.slice(Math.max(0, at - RECENT), at).some((token) => token.singular === noun.singular)
-  );
-}
-
-/** "O metro", "por hora", "/m²", "cada saco", "por porta". */
-function eachAt(scene: Scene, from: number): Piece[] {
   const { tokens } = scene;
   const { key } = tokenAt(tokens, from);
-  const isArticle = key === "o" || key === "a";
-
-  if (!isArticle && !["por", "cada", "/", "pelo", "pela", "para"].includes(key)) return [];
-  const noun = following(tokens, from + 1);
-  const unit = noun.key === noun.singular ? unitAt(tokens, from + 1) : undefined;
-  // "O galão de tinta" starts a line more often than it ends one.
-  const goesOn = following(tokens, from + 2).key === "de" && isContent(following(tokens, from + 3));
-  if (unit)
-    return [pieceOf(from, from + 2, goesOn ? -0.5 : 2.5, { type: "basis", basis: "each", unit })];
-  if (!isContent(noun) || noun.key !== noun.singular) return [];
-  const score = repeatsNoun(scene, from + 1)
-    ? isArticle
-      ? 0.5
-      : 2
-    : isArticle || key.startsWith("pel")
-      ? undefined
-      : 0.5;
-  return score === undefined
-    ? []
-    : [pieceOf(from, from + 2, score, { type: "basis", basis: "each" })];
-}
-
-/** "As duas", "os três metros". */
-function totalAt(scene: Scene, from: number): Piece[] {
-  const { tokens, numerals } = scene;
-  if (
-    !/^(as|os|pelas|pelos|das|dos)$/.test(tokenAt(tokens, from).key) ||
-    !following(tokens, from + 1).key
-  )
-    return [];
-  return (numerals[from + 1] ?? []).flatMap(({ value: count, to, cost }) => {
-    if (count < 2 || count > 1_000) return [];
-    // "A instalação dos dois" points back at things, and counts nothing.
-    if (tokenAt(tokens, from).key.startsWith("d"))
-      return count <= 4 && !isContent(following(tokens, to))
-        ? [pieceOf(from, to, 0.5, { type: "skip" })]
-        : [];
-    const unit = unitOf(following(tokens, to));
-    const meaning = { type: "basis", basis: "total", count, unit } as const;
-    const named = unit !== undefined || repeatsNoun(scene, to);
-    const bare = pieceOf(from, to, (isPlural(following(tokens, to)) ? -1 : 2) - cost, meaning);
-    return named ? [bare, pieceOf(from, to + 1, 2 - cost, meaning)] : [bare];
+  const prefixed = PREFIXES.has(key) && tokenAt(tokens, from + 1).pause < PAUSE.stop;
+  return (scene.amounts[from + (prefixed ? 1 : 0)] ?? []).map((amount) => {
+    const { marked, value, to, cost } = amount;
+    let score = MARKED_MONEY + (prefixed ? PREFIXED.marked : 0);
+    if (!marked) {
+      const spot = spotOf(scene, from, amount);
+      score = sumOf(UNMARKED, spot) + (prefixed ? PREFIXED.unmarked : sumOf(BARE, spot));
+    }
+    // "Cinco tomadas de 12 reais" says what one costs.
+    const isTag =
+      marked && tokenAt(tokens, from - 1).key === "de" && isContent(tokenAt(tokens, from - 2));
+    const basis = isTag ? "each" : PREFIXES.get(key);
+    return pieceOf(from, to, score - cost, { type: "price", cents: centsOf(value), basis, marked });
   });
 }
-
-export const basesAt = (scene: Scene, from: number): Piece[] => [
-  ...eachAt(scene, from),
-  ...totalAt(scene, from),
-];

@@ -1,121 +1,123 @@
-import type { Numeral } from "../numbers/cardinals";
 import { andAHalf } from "../numbers/numerals";
-import { unitAt } from "../numbers/units";
-import { keySet, valueByWord } from "../tokens/keys";
-import { following, isAction, isContent, isPlural, tokenAt } from "../tokens/token";
-import { COUNTERS, NAMING_UNITS } from "../vocabulary/measures";
-import { COLLECTIVES } from "../vocabulary/numbers";
-import { dimensionsAt } from "./dimensions";
-import { type Piece, pieceOf } from "./piece";
-import { repeatsNoun } from "./price-pieces";
-import { type Scene, seamAt } from "./scene";
-import { sizeUnitAt } from "./size-pieces";
+import { collectiveOf, unitAt } from "../numbers/units";
+import { firstOf, otherwise, type Rule, sumOf } from "../rules";
+import { keySet } from "../tokens/keys";
+import { following, isAction, isContent, isPlural } from "../tokens/token";
+import { COUNT_LEADS, SMALLER_UNITS, TIME_LEADS } from "../vocabulary/markers";
+import { COUNTERS, SELF_NAMING_UNITS } from "../vocabulary/measures";
+import { repeatsNoun } from "./basis-pieces";
+import { isArticle, type NumberSpot } from "./number-spot";
+import { type Piece, pieceOf, type Quantity } from "./piece";
+import type { Scene } from "./scene";
 
-const collectives = valueByWord(COLLECTIVES, Number);
 const counters = keySet(COUNTERS);
-const announcers = keySet("são eram serão seriam foram vão quantidade");
 
-const quantity = (from: number, { value, to, cost }: Numeral, score: number, rest = {}): Piece =>
-  pieceOf(from, to, score - cost, { type: "quantity", value, ...rest });
+const WEIGHT = {
+  collective: 4,
+  times: 2.5,
+  andAHalf: 1,
+  halfOfAnother: -2,
+  smallerUnit: 0.5,
+  counter: 0.2,
+};
 
-/** "Duas horas", "dois metros e meio", "1h30". */
-function withUnit(scene: Scene, from: number, numeral: Numeral): Piece[] {
-  const { tokens, numerals } = scene;
-  const unit = unitAt(tokens, numeral.to);
-  const word = following(tokens, numeral.to);
-  if (!unit || !word.key) return [];
-  const to = numeral.to + 1;
-  const keepsNoun =
-    NAMING_UNITS.includes(unit) ||
-    ["lata", "diária", "h"].includes(unit) ||
-    word.singular === "peca";
-  const rest = { unit, noun: keepsNoun ? word.text : undefined };
-  // Days and months are more often a deadline or a warranty.
-  const isTime = word.singular === "dia" || unit === "mês";
-  const disagrees =
-    numeral.value >= 2 && word.key === word.singular && word.key.length > 3 && unit !== "mês";
-  const isSpan = isTime && /^(faz|ha|em|uns|ate)$/.test(tokenAt(tokens, from - 1).key);
-  const score =
-    (isSpan ? -2 : isTime ? 1 : 3) - (disagrees ? 2.5 : 0) - (numeral.value > 5_000 ? 3 : 0);
-  const pieces =
-    following(tokens, to).glued && following(tokens, to).digits
-      ? []
-      : [quantity(from, { ...numeral, to }, score, rest)];
+/** Days and months are more often a deadline or a warranty. */
+const isPeriod = (n: NumberSpot) => n.next.singular === "dia" || n.unit === "mês";
+
+const WITH_UNIT: Rule<NumberSpot>[] = [
+  [3, otherwise],
+  [-2, isPeriod],
+  [-3, (n) => isPeriod(n) && TIME_LEADS.has(n.before.key)],
+  // "Pintura 300 galão de tinta 90".
+  [-2.5, (n) => n.value >= 2 && !isPlural(n.next) && n.next.key.length > 3],
+  [-5, (n) => n.value > 5_000],
+];
+
+/** Speech drops its plurals, so "seis cópia" is a count too. */
+const BARE: Rule<NumberSpot>[] = [
+  [-3, (n) => !!n.unit],
+  [-1, (n) => !!n.sizeUnit && n.next.wordClass === "unknown"],
+  [2, (n) => isPlural(n.next) && n.value >= 2],
+  [1, (n) => isContent(n.next) && n.value === 1],
+  [0, (n) => isContent(n.next) && n.value <= 20 && n.next.wordClass !== "verb"],
+  [-2, (n) => isContent(n.next)],
+  [0, (n) => isArticle(n) && n.next.key === "de"],
+  [-1.5, isArticle],
+  [-1, (n) => n.next.key === "de" && n.value <= 12],
+  [1.5, (n) => COUNT_LEADS.has(n.before.key)],
+  [2, (n) => n.before.key === "x" && n.first.glued && n.whole],
+  [-2.5, otherwise],
+];
+
+const UNLIKELY_COUNT: Rule<NumberSpot>[] = [
+  [-3, (n) => !n.whole],
+  [-1, (n) => n.value > 30],
+  [-1, (n) => n.value > 30 && !isPlural(n.next)],
+  [-1, ({ seam }) => seam.preposition === "de" && !isAction(seam.previous)],
+];
+
+function quantity(
+  spot: NumberSpot,
+  to: number,
+  score: number,
+  said: Partial<Quantity> = {},
+): Piece {
+  return pieceOf(spot.from, to, score - spot.cost, {
+    type: "quantity",
+    value: spot.value,
+    ...said,
+  });
+}
+
+/** "Duas horas", "dois metros e meio", "um metro e vinte", "1h30". */
+function withUnit({ tokens, numerals }: Scene, spot: NumberSpot): Piece[] {
+  const { unit, value, next } = spot;
+  if (!unit) return [];
+  const to = spot.to + 1;
+  const after = following(tokens, to);
+  const score = sumOf(WITH_UNIT, spot);
+  const isSelfNaming = SELF_NAMING_UNITS.includes(unit) || next.singular === "peca";
+  const noun = isSelfNaming ? (next.singular === "dia" ? "diárias" : next.text) : undefined;
+  const pieces = after.glued && after.digits ? [] : [quantity(spot, to, score, { unit, noun })];
 
   if (andAHalf(tokens, to)) {
-    const startsAnother = unitAt(tokens, to + 2) ?? collectives.get(following(tokens, to + 2).key);
-    const half = { ...numeral, value: numeral.value + 0.5, to: to + 2 };
-    pieces.push(quantity(from, half, score + (startsAnother ? -2 : 1), rest));
+    const isAnother = unitAt(tokens, to + 2) ?? collectiveOf(following(tokens, to + 2));
+    const fit = isAnother ? WEIGHT.halfOfAnother : WEIGHT.andAHalf;
+    pieces.push(quantity(spot, to + 2, score + fit, { value: value + 0.5, unit, noun }));
   }
-  const tailAt = following(tokens, to).key === "e" ? to + 1 : following(tokens, to).glued ? to : -1;
-  const tail = numerals[tailAt]?.[0];
+  const tail =
+    after.key === "e" || after.glued ? numerals[after.glued ? to : to + 1]?.[0] : undefined;
   if (tail && tail.value >= 10 && tail.value < 100 && (unit === "m" || unit === "h")) {
-    const value = numeral.value + tail.value / (unit === "h" ? 60 : 100);
-    const end =
-      tail.to + (/^(centimetro|cm|minuto|min)$/.test(following(tokens, tail.to).singular) ? 1 : 0);
-    pieces.push(quantity(from, { value, to: end, cost: numeral.cost }, score + 0.5, rest));
+    const end = tail.to + (SMALLER_UNITS.has(following(tokens, tail.to).singular) ? 1 : 0);
+    const sum = value + tail.value / (unit === "h" ? 60 : 100);
+    pieces.push(quantity(spot, end, score + WEIGHT.smallerUnit, { value: sum, unit, noun }));
   }
   return pieces;
 }
 
-/** A count with no unit: "três tomadas", "são quatro", "2x". */
-function bare(scene: Scene, from: number, numeral: Numeral): Piece[] {
-  const { tokens } = scene;
-  const { value, to } = numeral;
-  const next = following(tokens, to);
-  const collective = collectives.get(next.key);
-  if (collective) return [quantity(from, { ...numeral, value: value * collective, to: to + 1 }, 4)];
-  if (value === 0 || (next.glued && next.key !== "x")) return [];
-  if (next.key === "x")
-    return [
-      quantity(
-        from,
-        { ...numeral, to: to + (next.glued ? 1 : 0) },
-        isContent(following(tokens, to + 1)) && following(tokens, to + 1).wordClass !== "term"
-          ? 2.5
-          : 0,
-      ),
-    ];
+/** "Três tomadas", "são quatro", "meia dúzia", "2x lâmpada". */
+function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
+  const { value, to, next, seam } = spot;
+  const collective = collectiveOf(next);
+  if (collective) return [quantity(spot, to + 1, WEIGHT.collective, { value: value * collective })];
+  if (next.key === "x") {
+    const thing = following(scene.tokens, to + 1);
+    const isOfThing = isContent(thing) && thing.wordClass !== "term";
+    return [quantity(spot, to + (next.glued || isOfThing ? 1 : 0), isOfThing ? WEIGHT.times : 0)];
+  }
+  if (value === 0 || next.glued) return [];
 
-  const announced = announcers.has(tokenAt(tokens, from - 1).key);
-  const isArticle = value === 1 && !tokenAt(tokens, from).digits;
-  let score = -2.5;
-  if (unitAt(tokens, to) && next.key) score = -3;
-  else if (isPlural(next) && value >= 2)
-    score = sizeUnitAt(scene, to) && next.wordClass === "unknown" ? -1 : 2;
-  else if (isContent(next))
-    score = value === 1 ? 1 : value <= 20 && next.wordClass !== "verb" ? 0 : -2;
-  else if (isArticle) score = next.key === "de" ? 0 : -1.5;
-  else if (next.key === "de" && value <= 12) score = -1;
-  else if (announced) score = 1.5;
-  if (!Number.isInteger(value)) score -= 3;
-  if (value > 30) score -= isPlural(next) ? 1 : 2;
-  if (seamAt(scene, from).preposition === "de" && !isAction(seamAt(scene, from).previous))
-    score -= 1;
-
-  const pieces = [quantity(from, numeral, score, { awaitsNoun: isContent(next) })];
-  const counts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));
-  if (
-    counts &&
-    !/^(em|ate)$/.test(tokenAt(tokens, from - 1).key) &&
-    !isAction(seamAt(scene, from).previous)
-  )
-    pieces.push(quantity(from, { ...numeral, to: to + 1 }, score + 0.2));
-  return pieces;
-}
-
-export function quantitiesAt(scene: Scene, from: number): Piece[] {
-  const { tokens, numerals } = scene;
-  const first = tokenAt(tokens, from);
-  const collective = collectives.get(first.key);
-  if (collective === 12) return [pieceOf(from, from + 1, 1, { type: "quantity", value: 12 })];
-
-  const pieces = (numerals[from] ?? []).flatMap((numeral) => [
-    ...withUnit(scene, from, numeral),
-    ...bare(scene, from, numeral),
-  ]);
-  for (const { area, to, cost } of dimensionsAt(scene, from)) {
-    if (area) pieces.push(quantity(from, { value: area, to, cost }, 3.2, { unit: "m²" }));
+  const score = firstOf(BARE, spot) + sumOf(UNLIKELY_COUNT, spot);
+  const pieces = [quantity(spot, to, score, { awaitsNoun: isContent(next) })];
+  // "Limpeza de piscina, quatro visitas": the noun counts the job, and is no part of its name.
+  const onlyCounts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));
+  if (onlyCounts && !isAction(seam.previous) && !TIME_LEADS.has(spot.before.key)) {
+    pieces.push(quantity(spot, to + 1, score + WEIGHT.counter));
   }
   return pieces;
 }
+
+export const quantitiesOf = (scene: Scene, spot: NumberSpot): Piece[] => [
+  ...withUnit(scene, spot),
+  ...withoutUnit(scene, spot),
+];

@@ -41,15 +41,3 @@ export function findSeams(tokens: readonly Token[], taken: readonly boolean[]): 
     return before;
   });
 }
-
-/** Nothing at all parts the token from the one before. */
-export const isTight = (seam: Seam): boolean =>
-  seam.pause === PAUSE.none &&
-  !seam.link &&
-  !seam.lead &&
-  !seam.article &&
-  !seam.contact &&
-  !seam.preposition;
-
-export const isPurpose = (seam: Seam): boolean =>
-  seam.preposition === "pra" || seam.preposition === "para";

@@ -1,27 +1,24 @@
-import { type Boundary, boundaryOf } from "./boundaries";
-import * as grammar from "./grammar";
-import { CORRECTING, EXCUSED, IN_LINE, IN_PROSE, IN_SECTION, type State } from "./grammar";
+import { PAUSE } from "../tokens/token";
+import { type Boundary, boundaryOf, digresses, opens } from "./boundaries";
+import {
+  closingScore,
+  CORRECTING,
+  EXCUSED,
+  extend,
+  has,
+  IN_LINE,
+  IN_NOTES,
+  IN_PAYMENT,
+  IN_PROSE,
+  IN_SECTION,
+  interruptedScore,
+  mayResume,
+  type State,
+} from "./grammar";
 import { piecesAt } from "./lattice";
-import type { Piece } from "./piece";
+import { contest, type Path, pathFrom, RIVAL_MARGIN, rivalsOf, type Step, stepsOf } from "./paths";
+import { isLineHeading, type Piece } from "./piece";
 import type { Scene } from "./scene";
-
-/** A piece, and whether it starts a clause or carries one on. */
-export interface Step {
-  piece: Piece;
-  opens: boolean;
-}
-
-/** The best way found of reading the tokens up to some position that ends in some state. */
-interface Path {
-  state: State;
-  score: number;
-  step: Step | undefined;
-  previous: Path | undefined;
-  /** Differs between two paths if they heard different prices or quantities. */
-  figures: number;
-  /** The closest path with other figures that lost to this one here. */
-  rival: Path | undefined;
-}
 
 export interface Readings {
   best: Step[];
@@ -29,69 +26,32 @@ export interface Readings {
   rivals: Step[][];
 }
 
+/** Paths further than this behind the best at their position are given up. */
 const BEAM = 9;
-const RIVAL_MARGIN = 0.75;
-const MOST_RIVALS = 3;
-/** Under a heading, prose runs on until something that is plainly a line. */
-const LEAVING_SECTION = -3;
-const PROSE_IN_SECTION = 0;
+/** Under a heading no word costs more than `floor`, and it takes a plain line to leave. */
+const NOTES = { floor: 0, leaving: -3 };
+const PAYMENT = { floor: -0.6, leaving: -1.5 };
 
-function figuresOf({ meaning }: Piece): number {
-  if (meaning.type === "price") return meaning.cents;
-  if (meaning.type === "quantity") return (meaning.value - 1) * Math.PI;
-  return meaning.type === "basis" && meaning.basis === "total" ? Math.E : 0;
-}
-
-/** Keeps the better of two paths, and notes the other if it was close. */
-function contest(held: Path | undefined, path: Path): Path {
-  if (!held) return path;
-  const [winner, loser] = path.score > held.score ? [path, held] : [held, path];
-  const rival = Math.abs(winner.figures - loser.figures) > 1e-6 ? loser : loser.rival;
-  if (
-    rival &&
-    winner.score - rival.score < RIVAL_MARGIN &&
-    rival.score > (winner.rival?.score ?? -Infinity)
-  ) {
-    winner.rival = rival;
-  }
-  return winner;
-}
+const sectionOf = (state: State) => (has(state, IN_NOTES) ? NOTES : PAYMENT);
+const leaving = (state: State) => (has(state, IN_SECTION) ? sectionOf(state).leaving : 0);
+const leavingScore = (state: State) => closingScore(state) + leaving(state);
+const cuttingInScore = (state: State) => interruptedScore(state) + leaving(state);
 
 /** The best way to have every clause finished at this position. */
-function closeAll(paths: Path[], scoreOf: (state: State) => number): Path {
+function closeAll(paths: readonly Path[], scoreOf: (state: State) => number): Path {
   let best: Path | undefined;
   for (const path of paths) {
     const score = path.score + scoreOf(path.state);
-    if (best && score < best.score - RIVAL_MARGIN) continue;
-    best = contest(best, {
-      state: 0,
-      score,
-      step: undefined,
-      previous: path,
-      figures: path.figures,
-      rival: undefined,
-    });
+    if (!best || score >= best.score - RIVAL_MARGIN) best = contest(best, pathFrom(path, 0, score));
   }
   return best as Path;
 }
 
-const leavingScore = (state: State) =>
-  grammar.closingScore(state) + (state & IN_SECTION ? LEAVING_SECTION : 0);
-
 class Search {
-  private readonly columns: Map<State, Path>[];
+  /** For each position, the best path into each state. */
+  private readonly columns = [new Map<State, Path>([[0, pathFrom(undefined, 0, 0)]])];
 
-  constructor(private readonly scene: Scene) {
-    const start = {
-      state: 0,
-      score: 0,
-      step: undefined,
-      previous: undefined,
-      figures: 0,
-      rival: undefined,
-    };
-    this.columns = [new Map([[0, start]])];
-  }
+  constructor(private readonly scene: Scene) {}
 
   run(): Path {
     const { length } = this.scene.tokens;
@@ -100,7 +60,7 @@ class Search {
       if (paths.length === 0) continue;
       for (const piece of piecesAt(this.scene, at)) this.advance(paths, piece);
     }
-    return closeAll(this.survivors(length), grammar.closingScore);
+    return closeAll(this.survivors(length), closingScore);
   }
 
   private survivors(at: number): Path[] {
@@ -109,46 +69,34 @@ class Search {
     return paths.filter((path) => path.score >= floor);
   }
 
-  private offer(previous: Path, piece: Piece, opens: boolean, state: State, gain: number): void {
-    const column = (this.columns[piece.to] ??= new Map<State, Path>());
+  private offer(previous: Path, step: Step, state: State, fit = 0): void {
+    const column = (this.columns[step.piece.to] ??= new Map<State, Path>());
     const held = column.get(state);
-    const score = previous.score + gain;
+    const score = previous.score + step.piece.score + fit;
     if (held && score < held.score - RIVAL_MARGIN) return;
-    const figures = previous.figures + figuresOf(piece);
-    column.set(
-      state,
-      contest(held, { state, score, step: { piece, opens }, previous, figures, rival: undefined }),
-    );
+    column.set(state, contest(held, pathFrom(previous, state, score, step)));
   }
 
-  private advance(paths: Path[], piece: Piece): void {
-    const { meaning, score } = piece;
+  private advance(paths: readonly Path[], piece: Piece): void {
+    const { meaning } = piece;
+    const opening = { piece, opens: true };
     switch (meaning.type) {
       case "skip":
-        for (const path of paths) this.offer(path, piece, false, path.state, score);
-        return;
-      case "heading": {
-        const state =
-          meaning.heading === "payment" || meaning.heading === "notes" ? IN_PROSE | IN_SECTION : 0;
-        const named = closeAll(paths, state ? grammar.closingScore : leavingScore);
-        return this.offer(named, piece, true, state, score);
-      }
+        return paths.forEach((path) => this.offer(path, { piece, opens: false }, path.state));
+      case "heading":
+        return isLineHeading(meaning.heading)
+          ? this.offer(closeAll(paths, leavingScore), opening, 0)
+          : this.offer(
+              closeAll(paths, closingScore),
+              opening,
+              IN_PROSE | (meaning.heading === "notes" ? IN_NOTES : IN_PAYMENT),
+            );
       case "deal":
-        return this.offer(closeAll(paths, grammar.closingScore), piece, true, IN_PROSE, score);
+        return this.offer(closeAll(paths, closingScore), opening, IN_PROSE);
       case "cue": {
-        const state =
-          IN_LINE |
-          (meaning.intent === "remove" ? EXCUSED : CORRECTING | (meaning.certain ? EXCUSED : 0));
-        return this.offer(
-          closeAll(
-            paths,
-            (s) => grammar.interruptedScore(s) + (s & IN_SECTION ? LEAVING_SECTION : 0),
-          ),
-          piece,
-          true,
-          state,
-          score,
-        );
+        const correcting = CORRECTING | (meaning.certain ? EXCUSED : 0);
+        const state = IN_LINE | (meaning.intent === "remove" ? EXCUSED : correcting);
+        return this.offer(closeAll(paths, cuttingInScore), opening, state);
       }
       case "term":
       case "prose":
@@ -158,38 +106,33 @@ class Search {
     }
   }
 
-  private digress(paths: Path[], piece: Piece, boundary: Boundary): void {
+  private digress(paths: readonly Path[], piece: Piece, boundary: Boundary): void {
+    const goingOn = { piece, opens: false };
+    const entering = digresses(boundary);
     for (const path of paths) {
       const { state } = path;
-      if (state & IN_SECTION && !boundary.endsSection) {
-        this.offer(path, piece, false, state, Math.max(piece.score, PROSE_IN_SECTION));
-      } else if (state & IN_PROSE) {
-        this.offer(path, piece, false, state & ~IN_SECTION, piece.score);
+      if (has(state, IN_SECTION) && boundary.pause < PAUSE.line) {
+        this.offer(path, goingOn, state, Math.max(0, sectionOf(state).floor - piece.score));
+      } else if (has(state, IN_PROSE)) {
+        this.offer(path, goingOn, state & ~IN_SECTION);
       } else {
-        const gain = piece.score + boundary.digresses;
-        if (grammar.mayResume(state)) this.offer(path, piece, false, state | IN_PROSE, gain);
-        this.offer(path, piece, true, IN_PROSE, gain + grammar.closingScore(state));
+        if (mayResume(state)) this.offer(path, goingOn, state | IN_PROSE, entering);
+        this.offer(path, goingOn, IN_PROSE, entering + closingScore(state));
       }
     }
   }
 
-  private buildLine(paths: Path[], piece: Piece, boundary: Boundary): void {
+  private buildLine(paths: readonly Path[], piece: Piece, boundary: Boundary): void {
+    const goingOn = { piece, opens: false };
     for (const path of paths) {
-      const move =
-        path.state & IN_LINE ? grammar.extend(path.state, piece.meaning, boundary) : undefined;
-      if (move) this.offer(path, piece, false, move[0], piece.score + move[1]);
+      const move = has(path.state, IN_LINE) ? extend(path.state, boundary) : undefined;
+      if (move) this.offer(path, goingOn, move[0], move[1]);
     }
-    const first = grammar.extend(IN_LINE, piece.meaning, boundary);
+    const first = extend(IN_LINE, boundary);
     if (!first) return;
-    const closed = closeAll(paths, boundary.endsSection ? grammar.closingScore : leavingScore);
-    this.offer(closed, piece, true, first[0], piece.score + first[1] + boundary.opens);
+    const closed = closeAll(paths, boundary.pause === PAUSE.line ? closingScore : leavingScore);
+    this.offer(closed, { piece, opens: true }, first[0], first[1] + opens(boundary));
   }
-}
-
-function stepsOf(path: Path | undefined, until?: Path): Step[] {
-  const steps: Step[] = [];
-  for (let at = path; at && at !== until; at = at.previous) if (at.step) steps.push(at.step);
-  return steps.reverse();
 }
 
 /**
@@ -198,13 +141,5 @@ function stepsOf(path: Path | undefined, until?: Path): Step[] {
  */
 export function findReadings(scene: Scene): Readings {
   const end = new Search(scene).run();
-  const contested: Path[] = [];
-  for (let path: Path | undefined = end; path; path = path.previous)
-    if (path.rival) contested.push(path);
-  const gapAt = (path: Path) => path.score - (path.rival?.score ?? 0);
-  const closest = contested.sort((a, b) => gapAt(a) - gapAt(b)).slice(0, MOST_RIVALS);
-  return {
-    best: stepsOf(end),
-    rivals: closest.map((path) => [...stepsOf(path.rival), ...stepsOf(end, path)]),
-  };
+  return { best: stepsOf(end), rivals: rivalsOf(end) };
 }

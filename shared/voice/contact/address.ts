@@ -15,7 +15,12 @@ import {
 import { ADDRESS_CUES, ADDRESS_PARTS, PHONE_CUES, STREETS } from "../vocabulary/names";
 import { HEADINGS } from "../vocabulary/phrases";
 import type { Found } from "./phone";
-import { isFirstName, isParticle, printName } from "./proper-names";
+import { capitalise, isFirstName, isParticle, printName } from "./proper-names";
+
+interface Part {
+  text: string;
+  to: number;
+}
 
 const streets = keySet(STREETS);
 const parts = keySet(ADDRESS_PARTS);
@@ -29,7 +34,9 @@ const keywords = keySet(
     .join(" ")
     .replace(/\|/g, " ")}`,
 );
+const flats = keySet("apartamento apto ap apt bloco");
 const LONGEST_NAME = 5;
+const MOST_PARTS = 7;
 
 /** Where the name of a street or a district ends. */
 function endOfName({ tokens, numerals }: Speech, from: number): number {
@@ -60,10 +67,7 @@ function endOfName({ tokens, numerals }: Speech, from: number): number {
 }
 
 /** A house or flat number, unless it is the quantity or the price of what follows. */
-function houseNumberAt(
-  { tokens, numerals }: Speech,
-  at: number,
-): { text: string; to: number } | undefined {
+function houseNumberAt({ tokens, numerals }: Speech, at: number): Part | undefined {
   const token = tokenAt(tokens, at);
   const number = numerals[at]?.[0];
   if (!number || token.pause > PAUSE.comma || !Number.isInteger(number.value)) return undefined;
@@ -76,7 +80,7 @@ function houseNumberAt(
 }
 
 /** One more part of an address: "número 80", "bloco B", "bairro Santa Cruz", ", Centro". */
-function partAt(speech: Speech, from: number): { text: string; to: number } | undefined {
+function partAt(speech: Speech, from: number): Part | undefined {
   const { tokens } = speech;
   const at = from + (/^n[oa]$/.test(tokenAt(tokens, from).key) ? 1 : 0);
   const word = tokenAt(tokens, at);
@@ -103,18 +107,37 @@ function partAt(speech: Speech, from: number): { text: string; to: number } | un
     : undefined;
 }
 
+/** An address that starts with these parts, and takes in any more that follow. */
+function withParts(speech: Speech, from: number, first: Part, second?: Part): Found<string> {
+  const found = [first];
+  for (
+    let part = second ?? partAt(speech, first.to);
+    part && found.length < MOST_PARTS;
+    part = partAt(speech, part.to)
+  )
+    found.push(part);
+  return {
+    value: capitalise(found.map(({ text }) => text).join(", ")),
+    from,
+    to: (found.pop() ?? first).to,
+  };
+}
+
 function readAddress(speech: Speech, from: number, start: number): Found<string> | undefined {
   const { tokens } = speech;
+  const place = partAt(speech, start);
+  if (place && !districts.has(tokenAt(tokens, start).key) && parts.has(tokenAt(tokens, start).key))
+    return withParts(speech, from, place);
   const nameFrom = start + (streets.has(tokenAt(tokens, start).key) ? 1 : 0);
-  let to = endOfName(speech, nameFrom);
-  if (to === nameFrom) return undefined;
-  const texts = [printName(tokens.slice(start, to))];
-  let part = houseNumberAt(speech, to) ?? partAt(speech, to);
-  for (; part && texts.length < 7; part = partAt(speech, to)) {
-    texts.push(part.text);
-    to = part.to;
-  }
-  return { value: texts.join(", "), from, to };
+  const to = endOfName(speech, nameFrom);
+  return to > nameFrom
+    ? withParts(
+        speech,
+        from,
+        { text: printName(tokens.slice(start, to)), to },
+        houseNumberAt(speech, to),
+      )
+    : undefined;
 }
 
 /** "Tv" and "r" are streets only before a name; "portão da rua" has none after it. */
@@ -141,4 +164,22 @@ export function findAddress(speech: Speech): Found<string> | undefined {
     if (address) return address;
   }
   return undefined;
+}
+
+/** "A Márcia do apartamento 12", "a Ana na Barão de Mesquita 400": a place straight after a name. */
+export function placeAt(speech: Speech, from: number): Found<string> | undefined {
+  const { tokens } = speech;
+  const hangs = /^[dn][oa]$/.test(tokenAt(tokens, from).key);
+  const start = from + (hangs ? 1 : 0);
+  const first = tokenAt(tokens, start);
+  // "Pra Ana, sala 500, quarto 400" gives prices.
+  if (!hangs && !flats.has(first.key)) return undefined;
+  const part = parts.has(first.key) ? partAt(speech, start) : houseNumberAt(speech, start);
+  const place = part
+    ? withParts(speech, from, part)
+    : first.capitalised
+      ? readAddress(speech, from, start)
+      : undefined;
+  // A number that ends the dictation is the price.
+  return place && /\d/.test(place.value) && place.to < tokens.length ? place : undefined;
 }

@@ -1,7 +1,7 @@
 import type { ClientBook } from "../knowledge/clients";
 import type { Speech } from "../numbers/speech";
 import type { Range } from "../tokens/token";
-import { findAddress } from "./address";
+import { findAddress, placeAt } from "./address";
 import { findClient, findSpeaker } from "./client";
 import { findPhone, type Found } from "./phone";
 
@@ -23,7 +23,9 @@ export function findContact(speech: Speech, book: ClientBook): Contact {
   const address = findAddress(speech);
   take(address);
   take(findSpeaker(speech));
-  const client = findClient(speech, book, taken);
+  const client = findClient({ speech, book, taken });
   client?.mentions.forEach(take);
-  return { name: client?.name, phone, address, taken };
+  const place = client && !address ? placeAt(speech, client.name.to) : undefined;
+  take(place);
+  return { name: client?.name, phone, address: address ?? place, taken };
 }

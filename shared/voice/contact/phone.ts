@@ -19,6 +19,8 @@ function digitsAt(
   at: number,
 ): { digits: string; to: number } | undefined {
   const token = tokenAt(tokens, at);
+  // "DDD 21, número 99876-5432".
+  if (token.key === "numero") return { digits: "", to: at + 1 };
   if (token.digits)
     return token.text.includes(",")
       ? undefined
@@ -64,7 +66,10 @@ function readPhoneAt(speech: Speech, from: number): Found<string> | undefined {
 /** The first phone number said, as digits. */
 export function findPhone(speech: Speech): Found<string> | undefined {
   for (let at = 0; at < speech.tokens.length; at++) {
-    if (tokenAt(speech.tokens, at).wordClass !== "number") continue;
+    const isPixKey =
+      tokenAt(speech.tokens, at - 1).key === "pix" &&
+      tokenAt(speech.tokens, at - 2).key === "chave";
+    if (isPixKey || tokenAt(speech.tokens, at).wordClass !== "number") continue;
     const phone = readPhoneAt(speech, at);
     if (phone) return phone;
   }

@@ -1,12 +1,19 @@
-import { keySet } from "../tokens/keys";
+import { keySet, spreadWords } from "../tokens/keys";
 import type { Token } from "../tokens/token";
-import { FIRST_NAMES, SURNAMES } from "../vocabulary/names";
+import { BUSINESSES, FIRST_NAMES, SURNAMES, TITLES } from "../vocabulary/names";
 
 const firstNames = keySet(FIRST_NAMES);
 const surnames = keySet(SURNAMES);
+const businesses = keySet(BUSINESSES);
+const titles = spreadWords(TITLES);
 
 export const isFirstName = (token: Token): boolean => firstNames.has(token.key);
 export const isSurname = (token: Token): boolean => surnames.has(token.key);
+export const isPersonal = (token: Token): boolean => isFirstName(token) || isSurname(token);
+export const isBusiness = (token: Token): boolean => businesses.has(token.key);
+
+/** How to print the word, if it is a title such as "dona". */
+export const titleOf = (token: Token): string | undefined => titles.get(token.key);
 
 /** The "de" of "Maria de Lourdes". */
 export const isParticle = (token: Token): boolean => /^d[aeo]s?$/.test(token.key);

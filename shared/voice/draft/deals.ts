@@ -1,9 +1,12 @@
 import { LIMITS } from "../../model/limits";
+import type { Deal } from "../clauses/piece";
 import type { Scene } from "../clauses/scene";
 import { discountFor } from "../discount";
 import { type Range, spanOf } from "../tokens/token";
-import type { Doubt, VoiceDraft } from "../types";
-import { type Composition, subtotalOfLines } from "./compose";
+import type { DiscountRule, Doubt, Span, VoiceDraft } from "../types";
+import type { Composition } from "./compose";
+import { inScope } from "./discount-scope";
+import { type PricedLine, sumOf, sumOfLines } from "./lines";
 
 export interface Settlement extends Pick<VoiceDraft, "discount" | "discountRule" | "validityDays"> {
   doubts: Doubt[];
@@ -11,74 +14,85 @@ export interface Settlement extends Pick<VoiceDraft, "discount" | "discountRule"
   refused: Range[];
 }
 
+const MOST_OPEN_QUESTIONS = 6;
+
+function isAllowed(deal: Deal): boolean {
+  if (deal.type === "validity")
+    return Number.isInteger(deal.days) && deal.days >= 1 && deal.days <= LIMITS.days;
+  return (deal.type === "sum" ? deal.cents : deal.rule.value) < LIMITS.cents;
+}
+
 /** A spoken sum answers "each or total?" where only one answer makes it come out. */
-function settleBySum({ lines }: Composition, cents: number): void {
+function answerBySum(lines: readonly PricedLine[], cents: number): void {
   const open = lines.filter(({ eachOrTotal }) => eachOrTotal);
-  if (open.length === 0 || open.length > 6) return;
-  const rest = subtotalOfLines(
-    lines.filter(({ eachOrTotal }) => !eachOrTotal).map(({ line }) => line),
-  );
-  const choices = Array.from({ length: 2 ** open.length }, (_, bits) =>
+  if (open.length === 0 || open.length > MOST_OPEN_QUESTIONS) return;
+  const rest = sumOf(lines) - sumOf(open);
+  const answers = Array.from({ length: 2 ** open.length }, (_, bits) =>
     open.map(
-      ({ eachOrTotal, line }, at) =>
-        (bits & (1 << at) ? eachOrTotal?.each : eachOrTotal?.total) ?? line,
+      ({ eachOrTotal, line }, at) => eachOrTotal?.[bits & (1 << at) ? "each" : "total"] ?? line,
     ),
   );
-  const [choice, another] = choices.filter((values) => rest + subtotalOfLines(values) === cents);
-  if (!choice || another) return;
+  const [answer, another] = answers.filter((values) => rest + sumOfLines(values) === cents);
+  if (!answer || another) return;
   open.forEach((priced, at) => {
-    priced.line = { ...priced.line, ...choice[at] };
+    priced.line = { ...priced.line, ...answer[at] };
     priced.eachOrTotal = undefined;
   });
 }
 
+/** A sum may be of the whole quote, of the lines so far, or of the line just said. */
+function sumDoubt(
+  lines: readonly PricedLine[],
+  said: Range,
+  spoken: number,
+  discount: number,
+  span: Span,
+): Doubt[] {
+  const soFar = lines.filter(({ entry }) => entry.from < said.from);
+  const computed = Math.max(0, sumOf(lines) - discount);
+  const agrees = [computed, sumOf(lines), sumOf(soFar), sumOf(soFar.slice(-1))].includes(spoken);
+  return agrees ? [] : [{ type: "spokenSum", span, spoken, computed }];
+}
+
+function discountDoubt({ type, value }: DiscountRule, subtotal: number, span: Span): Doubt[] {
+  if (type === "closeAt" && value > subtotal)
+    return [{ type: "spokenSum", span, spoken: value, computed: subtotal }];
+  // Taking off more than half is more likely a mishearing than a bargain.
+  return 2 * discountFor({ type, value }, subtotal) > subtotal && subtotal > 0
+    ? [{ type: "unclear", span }]
+    : [];
+}
+
 /** Works out the discount and the validity, the last said of each, and checks any spoken sum. */
-export function settleDeals(scene: Scene, composition: Composition): Settlement {
-  const { deals } = composition.clauses;
-  for (const { deal } of deals) if (deal.type === "sum") settleBySum(composition, deal.cents);
-  const subtotal = subtotalOfLines(composition.lines.map(({ line }) => line));
-  const settlement: Settlement = {
+export function settleDeals(scene: Scene, { clauses, lines }: Composition): Settlement {
+  const settled: Settlement = {
     discount: null,
     discountRule: null,
     validityDays: null,
     doubts: [],
     refused: [],
   };
+  const lastSum = clauses.deals.findLast(({ deal }) => deal.type === "sum")?.deal;
+  if (lastSum?.type === "sum") answerBySum(lines, lastSum.cents);
+  const subtotal = sumOf(lines);
 
-  for (const said of deals) {
+  for (const said of clauses.deals) {
     const { deal } = said;
     const span = spanOf(scene.tokens, said);
-    const figure =
-      deal.type === "discount" ? deal.rule.value : deal.type === "sum" ? deal.cents : deal.days;
-    if (
-      deal.type === "validity"
-        ? !Number.isInteger(figure) || figure < 1 || figure > LIMITS.days
-        : !(figure < LIMITS.cents)
-    ) {
-      settlement.refused.push(said);
-    } else if (deal.type === "validity") {
-      settlement.validityDays = { value: figure, span };
-    } else if (deal.type === "discount") {
-      settlement.discountRule = deal.rule;
-      settlement.discount = { value: discountFor(deal.rule, subtotal), span };
-      if (deal.rule.type === "closeAt" && figure > subtotal)
-        settlement.doubts.push({ type: "spokenSum", span, spoken: figure, computed: subtotal });
-      if (deal.rule.type === "amount" && figure >= subtotal && subtotal > 0)
-        settlement.doubts.push({ type: "unclear", span });
+    if (!isAllowed(deal)) settled.refused.push(said);
+    else if (deal.type === "validity") settled.validityDays = { value: deal.days, span };
+    else if (deal.type === "sum") {
+      settled.doubts.push(...sumDoubt(lines, said, deal.cents, settled.discount?.value ?? 0, span));
     } else {
-      const computed = subtotal - (settlement.discount?.value ?? 0);
-      const soFar = subtotalOfLines(
-        composition.lines.filter(({ entry }) => entry.from < said.from).map(({ line }) => line),
+      const rule = inScope(scene, deal.rule, said, lines);
+      settled.discountRule = rule;
+      settled.discount = { value: discountFor(rule, subtotal), span };
+      settled.doubts.push(
+        ...(rule === deal.rule
+          ? discountDoubt(rule, subtotal, span)
+          : [{ type: "unclear", span } as const]),
       );
-      const previous = composition.lines.findLast(({ entry }) => entry.from < said.from);
-      const agrees = [
-        subtotal,
-        computed,
-        soFar,
-        previous && subtotalOfLines([previous.line]),
-      ].includes(figure);
-      if (!agrees) settlement.doubts.push({ type: "spokenSum", span, spoken: figure, computed });
     }
   }
-  return settlement;
+  return settled;
 }

@@ -1,8 +1,10 @@
-import type { Scene } from "../clauses/scene";
-import { spanOf } from "../tokens/token";
+import { type Scene, seamAt } from "../clauses/scene";
+import { PAUSE, type Range, spanOf, tokenAt } from "../tokens/token";
 import type { Doubt, LineValues } from "../types";
-import { type Composition, subtotalOfLines } from "./compose";
-import { isWithinLimits, type PricedLine } from "./lines";
+import { CONDITIONS } from "../vocabulary/markers";
+import type { Composition } from "./compose";
+import { isOpen } from "./entry";
+import { isWithinLimits, type PricedLine, sumOf } from "./lines";
 
 const valuesOf = ({ description, quantity, unit, unitPrice }: LineValues): LineValues => ({
   description,
@@ -10,48 +12,72 @@ const valuesOf = ({ description, quantity, unit, unitPrice }: LineValues): LineV
   unit,
   unitPrice,
 });
-const totalOf = ({ lines }: Composition) => subtotalOfLines(lines.map(({ line }) => line));
-const sameFigures = (a: LineValues, b: LineValues) =>
-  a.quantity === b.quantity && a.unitPrice === b.unitPrice;
 
-export const isNew = ({ entry }: PricedLine): boolean => entry.openIndex === undefined;
+const sameFigures = (a: LineValues, b?: LineValues) =>
+  a.quantity === b?.quantity && a.unitPrice === b.unitPrice;
 
-/** The questions that a line raises by itself. */
+export const addedLines = ({ lines }: Composition): PricedLine[] =>
+  lines.filter(({ entry }) => !isOpen(entry));
+
+export const unclear = ({ tokens }: Scene, range: Range): Doubt => ({
+  type: "unclear",
+  span: spanOf(tokens, range),
+});
+
+function isShaky(scene: Scene, { entry, line }: PricedLine, next?: PricedLine): boolean {
+  // "Placa nova 420 ou recondicionada 260": the client is to choose, and both are added up.
+  const isOption = tokenAt(scene.tokens, entry.from - 1).key === "ou";
+  // "Três prateleiras e os suportes, 240": the price may be for both.
+  const mayShare =
+    line.unitPrice === null &&
+    !entry.priceToCome &&
+    !!next?.entry.cents &&
+    next.entry.from - entry.to < 3;
+  // "A 30 o metro", and no word of how many metres.
+  const lacksMeasure =
+    entry.basis === "each" && entry.quantity === undefined && /^m[²³]?$/.test(entry.unit ?? "");
+  // "Se precisar de massa, cobro mais 200".
+  const isConditional =
+    CONDITIONS.has(seamAt(scene, entry.from).previous.key) &&
+    seamAt(scene, entry.from).pause < PAUSE.stop;
+  return entry.shaky || isConditional || isOption || mayShare || lacksMeasure;
+}
+
+/** The questions that the new lines raise by themselves. */
 export function lineDoubts(scene: Scene, added: readonly PricedLine[]): Doubt[] {
-  return added.flatMap(({ entry, line: values, eachOrTotal, alternatives }, line): Doubt[] => {
+  return added.flatMap((priced, line): Doubt[] => {
+    const { entry, eachOrTotal, alternatives } = priced;
     const span = spanOf(scene.tokens, entry);
-    if (eachOrTotal && isWithinLimits(eachOrTotal.each)) {
+    if (eachOrTotal && isWithinLimits(eachOrTotal.each) && isWithinLimits(eachOrTotal.total)) {
       const spoken = { spokenPrice: entry.cents ?? 0, spokenQuantity: eachOrTotal.each.quantity };
       return [{ type: "eachOrTotal", span, line, ...spoken, ...eachOrTotal }];
     }
-    const readings = [valuesOf(values), ...alternatives];
+    const readings = [valuesOf(priced.line), ...alternatives.filter(isWithinLimits)];
     if (readings.length > 1) return [{ type: "lineReading", span, line, readings }];
-    // "Placa nova 420 ou recondicionada 260": the client is to choose, and both are added up.
-    return line > 0 && scene.tokens[entry.from - 1]?.key === "ou"
-      ? [{ type: "unclear", span }]
-      : [];
+    return isShaky(scene, priced, added[line + 1]) ? [unclear(scene, entry)] : [];
   });
 }
 
-/** The question that a near-equal reading with another total raises, if it has another total. */
-export function rivalDoubt(scene: Scene, best: Composition, rival: Composition): Doubt | undefined {
-  if (totalOf(best) === totalOf(rival)) return undefined;
-  const [ours, theirs] = [best.lines.filter(isNew), rival.lines.filter(isNew)];
-  const differing = ours.filter(
-    ({ line }, at) => !theirs[at] || !sameFigures(line, theirs[at].line),
-  );
+/** The question that a near-equal reading raises, if it comes to another total. */
+export function rivalDoubt(scene: Scene, best: Composition, rival: Composition): Doubt[] {
+  if (sumOf(best.lines) === sumOf(rival.lines)) return [];
+  const [ours, theirs] = [addedLines(best), addedLines(rival)];
+  const differing = ours.filter(({ line }, at) => !sameFigures(line, theirs[at]?.line));
   const first = differing[0] ?? theirs[ours.length];
-  if (!first) return undefined;
+  if (!first) return [];
+
   const line = ours.indexOf(first);
   const other = theirs[line];
-  const span = spanOf(scene.tokens, first.entry);
-  return other && differing.length === 1 && ours.length === theirs.length
-    ? { type: "lineReading", span, line, readings: [valuesOf(first.line), valuesOf(other.line)] }
-    : { type: "unclear", span };
+  if (!other || differing.length > 1 || ours.length !== theirs.length)
+    return [unclear(scene, first.entry)];
+  const readings = [valuesOf(first.line), valuesOf(other.line)];
+  return [{ type: "lineReading", span: spanOf(scene.tokens, first.entry), line, readings }];
 }
 
-/** One question for each stretch of words is enough. */
-export function withoutRepeats(doubts: readonly Doubt[]): Doubt[] {
+/** One question for each stretch of words is enough. They are put in the order said. */
+export function inOrder(doubts: readonly Doubt[]): Doubt[] {
   const starts = new Set<number>();
-  return doubts.filter(({ span }) => !starts.has(span.start) && starts.add(span.start));
+  return doubts
+    .filter(({ span }) => !starts.has(span.start) && starts.add(span.start))
+    .sort((a, b) => a.span.start - b.span.start);
 }

@@ -1,57 +1,78 @@
-import type { Scene } from "../clauses/scene";
+import { type Scene, seamAt } from "../clauses/scene";
 import { termsOf } from "../knowledge/terms";
-import { keySet } from "../tokens/keys";
 import { isAction } from "../tokens/token";
-import type { Entry } from "./entry";
+import { TENDING_VERBS } from "../vocabulary/actions";
+import { WORKED_ON } from "../vocabulary/markers";
+import { type Entry, named, type Naming } from "./entry";
 
-const WORKED_ON = keySet(
-  "porta janela grade portão parede teto muro cadeira poltrona tapete colchão sofá cortina",
-);
+// Speakers leave out what the line before has just said.
 
-const TENDING = termsOf(
-  "limpar pintar montar desmontar impermeabilizar faxina podar envernizar",
-).actions;
+const tending = termsOf(TENDING_VERBS).actions;
 
-const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+const lowerFirst = (text: string) =>
+  /^.\p{Lu}/u.test(text) ? text : text.charAt(0).toLowerCase() + text.slice(1);
 
-function reword(entry: Entry, description: string, from: Entry): void {
-  entry.description = description;
-  entry.terms = termsOf(description);
-  entry.words = [...from.words.slice(0, 1), ...entry.words];
-  entry.kind = from.kind;
+function after(opening: string, entry: Entry, before: Entry): Naming {
+  return named(
+    `${opening} ${lowerFirst(entry.description)}`,
+    [...before.words.slice(0, 1), ...entry.words],
+    before.kind,
+  );
 }
 
-/** Gives a line the words that it leaves out because the line before had them. */
-export function completeFrom(scene: Scene, entry: Entry, before: Entry): void {
+/** The thing of one line with the work of another: "troca da torneira, não, do sifão". */
+export function withWorkOf(before: Entry, entry: Entry): Naming {
+  const [work] = before.words;
+  if (!work || !isAction(work) || entry.words.some(isAction)) return entry;
+  return after(
+    `${before.description.split(" ")[0]}${work.wordClass === "verb" ? "" : " de"}`,
+    entry,
+    before,
+  );
+}
+
+/** A line that names only a thing may be more of the service before it, or a thing sold. */
+function continuing(scene: Scene, entry: Entry, before: Entry, tends: boolean): Partial<Naming> {
   const [head] = entry.words;
-  const [verb] = before.words;
-  // "Um split de 12 mil por 550 e um de 18 mil por 700".
-  if (!head && entry.terms.sizes.length > 0) {
-    const stem = before.description.replace(/\s\d.*$/, "");
-    return reword(entry, `${stem} ${entry.description}`, before);
-  }
-  // "Instalar o cooktop 100, a coifa 180".
-  const seam = scene.seams[entry.from];
-  // "Trocar o reparo 110, e o reparo 58": what was worked on is now sold.
-  const isPart =
-    entry.words.length === 1 &&
-    before.words.slice(1).some((word) => word.singular === head?.singular);
-  if (isPart && !entry.announced && entry.kind === "service" && head?.wordClass === "work")
-    entry.kind = "material";
-  if (!head || entry.announced || entry.words.some(isAction)) return;
+  if (!head) return {};
   const isWorkedOn = head.wordClass === "fixture" || head.wordClass === "place";
   const isSold =
     before.terms.nouns.includes(head.singular) ||
-    scene.tokens.slice(entry.from, entry.to).some((token) => token.wordClass === "lead");
-  if (before.kind !== "service" || entry.kind === "labour") return;
+    scene.tokens.slice(entry.from, entry.to).some(({ wordClass }) => wordClass === "lead");
+  // "Instalar o cooktop 100, a coifa 180".
+  const isObject =
+    before.words[0]?.wordClass === "verb" && seamAt(scene, entry.from).article && !entry.unit;
+  if (isWorkedOn && !isSold && isObject) return withWorkOf(before, entry);
+
+  const hasPlace = entry.words.some(({ wordClass }) => wordClass === "place");
+  const isService =
+    (tends && !entry.unit && (isWorkedOn || hasPlace)) || (WORKED_ON.has(head.singular) && !isSold);
+  return isService ? { kind: "service" } : {};
+}
+
+/** What a new line takes from the lines before it. */
+export function inherited(scene: Scene, entry: Entry, earlier: readonly Entry[]): Partial<Naming> {
+  const before = earlier[earlier.length - 1];
+  const [head] = entry.words;
+  if (!before || entry.announced) return {};
+  // "Um split de 12 mil por 550 e um de 18 mil por 700".
+  if (!head)
+    return /^\d/.test(entry.description)
+      ? after(before.description.replace(/\s\d.*$/, ""), entry, before)
+      : {};
+  // "Trocar o reparo 110, e o reparo 58": what was worked on is now sold.
+  const isPart =
+    entry.words.length === 1 &&
+    before.words.slice(1).some(({ singular }) => singular === head.singular);
+  if (isPart && head.wordClass === "work") return { kind: "material" };
+  if (before.kind !== "service" || entry.kind === "labour" || entry.words.some(isAction)) return {};
+
   // Whoever cleans, paints or assembles things does not sell them.
-  const isTended =
-    before.terms.actions.some((action) => TENDING.includes(action)) ||
-    (before.terms.actions.length === 0 && before.words.length > 0 && before.tended);
-  const isGoods = !isWorkedOn && !entry.words.some((word) => word.wordClass === "place");
-  if (isTended && !isGoods && !entry.unit) Object.assign(entry, { kind: "service", tended: true });
-  if (!isWorkedOn || isSold) return;
-  if (WORKED_ON.has(head.singular)) entry.kind = "service";
-  if (verb?.wordClass === "verb" && seam?.article && !entry.unit)
-    reword(entry, `${before.description.split(" ")[0]} ${lowerFirst(entry.description)}`, before);
+  const work = earlier.findLast(({ terms }) => terms.actions.length > 0);
+  return continuing(
+    scene,
+    entry,
+    before,
+    work?.terms.actions.some((action) => tending.includes(action)) ?? false,
+  );
 }

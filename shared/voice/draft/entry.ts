@@ -1,105 +1,99 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
-import type { Basis, Quantity } from "../clauses/piece";
+import type { Basis } from "../clauses/piece";
 import type { Scene } from "../clauses/scene";
 import { type Terms, termsOf } from "../knowledge/terms";
 import { type Range, type Token, tokenAt } from "../tokens/token";
 import type { OpenLine } from "../types";
+import { PLURAL_ARTICLES } from "../vocabulary/markers";
 import { describe, withoutSetting } from "./description";
 import { kindOf } from "./kind";
+import { inPricedUnit, unitOf } from "./measure";
+import { isQuantity, wordsIn } from "./wording";
 
-/** A line as it was said, which later words may still correct. */
-export interface Entry extends Range {
+export interface Naming {
   description: string;
   terms: Terms;
-  /** The words of the description. */
+  /** The words of the description, as they were said. */
   words: Token[];
   kind: ItemKind;
+}
+
+/** A line as it was said, which later words may still correct. An open line starts with no range. */
+export interface Entry extends Naming, Range {
   quantity: number | undefined;
   unit: string | undefined;
   cents: number | undefined;
   basis: Basis | undefined;
+  /** The price came with "reais" or the like. */
+  marked: boolean;
   priceToCome: boolean;
   /** "Serviço" or "material" came straight before it. */
   announced: boolean;
+  /** Its figures rest on a guess that has no one alternative to offer. */
+  shaky: boolean;
   /** Its place among the editor's lines, if it was there before this dictation. */
   openIndex?: number;
   removed?: boolean;
-  /** It names only a thing, and takes the work from the line before. */
-  tended?: boolean;
 }
 
-/** The unit of the price tells which metres were meant: "40 metros a 20 o metro quadrado". */
-function unitOf({ quantity, basis }: Statement): string | undefined {
-  const [counted, priced] = [quantity?.unit, basis?.unit];
-  if (counted === "m" && (priced === "m²" || priced === "m³")) return priced;
-  return counted ?? (priced === "un" ? undefined : priced);
-}
-
-/** "Duas grades de 2 por 1 a 300 o metro quadrado" is 4 m²: the size was a measure after all. */
-function chargedByMeasure(statement: Statement): Statement {
-  const { quantity, basis, wording } = statement;
-  if (!basis?.unit || quantity?.unit) return statement;
-  const fits = (unit: string) => unit === basis.unit || (unit === "m²" && basis.unit === "m");
-  const size = wording.findLast(
-    ({ meaning }) => meaning.type === "size" && meaning.measure && fits(meaning.measure.unit),
-  );
-  if (size?.meaning.type !== "size" || !size.meaning.measure) return statement;
-  const { value, unit } = size.meaning.measure;
-  const measured: Quantity = { type: "quantity", value: value * (quantity?.value ?? 1), unit };
-  return {
-    ...statement,
-    quantity: measured,
-    wording: wording.map((piece) => (piece === size ? { ...piece, meaning: measured } : piece)),
-  };
-}
+export const named = (description: string, words: Token[], kind: ItemKind): Naming => ({
+  description,
+  terms: termsOf(description),
+  words,
+  kind,
+});
 
 export function entryOf(scene: Scene, said: Statement): Entry {
-  const statement = chargedByMeasure(said);
+  const statement = inPricedUnit({ ...said, wording: withoutSetting(scene, said.wording) });
   const { from, to, quantity, price, basis, wording } = statement;
-  const description = describe(scene, statement);
-  const words = withoutSetting(scene, statement)
-    .filter(({ meaning }) => meaning.type === "word")
-    .map((piece) => tokenAt(scene.tokens, piece.from));
-  const unit = unitOf(statement);
+  const words = wordsIn(scene, wording);
+  const unit = unitOf(statement, words);
   // "R$ 30 as três cópias".
-  const counted = wording.find(({ meaning }) => meaning === quantity);
-  const priceLeads =
-    counted &&
-    counted.from > from &&
-    counted === wording[0] &&
-    /^[ao]s$/.test(tokenAt(scene.tokens, counted.from - 1).key);
+  const [first] = wording;
+  const countsAfterPrice = first !== undefined && first.from > from && isQuantity(first);
+  const isForAll =
+    countsAfterPrice && PLURAL_ARTICLES.has(tokenAt(scene.tokens, first.from - 1).key);
+  // "Hora técnica 120, são duas horas".
+  const isRate =
+    (unit === "h" || unit === "diária") &&
+    wording.some((piece) => isQuantity(piece) && piece.to === to);
+  const counts = said.wording.filter(
+    ({ meaning }) => meaning.type === "quantity" && meaning.value > 1,
+  );
   return {
+    ...named(describe(scene, statement), words, kindOf(words, unit, statement.heading)),
     from,
     to,
-    description,
-    terms: termsOf(description),
-    words,
-    kind: kindOf(words, unit, statement.heading),
     quantity: quantity?.value ?? basis?.count,
     unit,
     cents: price?.cents,
-    basis: basis?.basis ?? price?.basis ?? (priceLeads ? "total" : undefined),
+    basis: basis?.basis ?? price?.basis ?? (isForAll ? "total" : isRate ? "each" : undefined),
+    marked: price?.marked ?? false,
     priceToCome: statement.priceToCome,
     announced: statement.heading?.direct ?? false,
+    shaky:
+      counts.length > 1 ||
+      wording.some(({ meaning }) => meaning.type === "size" && meaning.guessed),
   };
 }
 
 export function entryOfOpenLine(line: OpenLine, openIndex: number): Entry {
-  const { description, kind, quantity, unit, unitPrice } = line;
   return {
+    ...named(line.description, [], line.kind),
     from: 0,
     to: 0,
-    description,
-    terms: termsOf(description),
-    words: [],
-    kind,
-    quantity,
-    unit,
-    cents: unitPrice ?? undefined,
+    quantity: line.quantity,
+    unit: line.unit,
+    cents: line.unitPrice ?? undefined,
     basis: "each",
+    marked: true,
     priceToCome: false,
     announced: true,
+    shaky: false,
     openIndex,
   };
 }
+
+export const isOpen = (entry: Entry): boolean => entry.openIndex !== undefined;
+export const isUnpriced = (entry: Entry): boolean => entry.cents === undefined;

@@ -1,47 +1,60 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
-import { keySet } from "../tokens/keys";
+import { unitOf } from "../numbers/units";
 import { isAction, type Token } from "../tokens/token";
-import { PACKAGING_UNITS } from "../vocabulary/measures";
+import { APPLIED_SUPPLIES, BUILT_THINGS, TYPE_VERBS } from "../vocabulary/markers";
+import { PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
 
-/** Verbs that name a type of thing: "spot de embutir". */
-const TYPES = keySet("embutir sobrepor correr enrolar abrir lavar passar bater jantar estar");
+interface Evidence {
+  head: Token;
+  words: readonly Token[];
+  unit: Unit | undefined;
+  heading: Statement["heading"];
+}
 
-const isAmong = (units: readonly string[], unit: string | undefined) => units.includes(unit ?? "");
+const isTime = (unit: Unit | undefined) => unit === "h" || unit === "diária";
+const isPackaged = ({ unit }: Evidence) => unit !== undefined && PACKAGING_UNITS.includes(unit);
+const isLabour = (word: Token) => word.wordClass === "labour";
 
-/** A keyword decides; then the first word; then the unit. */
+/** The first that holds decides: a keyword, then the first word, then the unit. */
+const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
+  ["labour", ({ head }) => isLabour(head) || isTime(unitOf(head))],
+  ["material", ({ heading }) => !!heading?.direct && heading.name === "material"],
+  ["service", ({ heading }) => !!heading?.direct],
+  [
+    "labour",
+    ({ words, unit }) =>
+      isTime(unit) && words.every(({ key }) => key === "servico" || key === "trabalho"),
+  ],
+  // "Três sacos de grafiato".
+  ["material", (e) => isPackaged(e) && e.head.wordClass === "work" && e.words.length === 1],
+  ["service", ({ head, unit }) => isAction(head) || head.singular === "ponto" || unit === "ponto"],
+  ["labour", ({ words, unit }) => isTime(unit) && words.some(isLabour)],
+  ["material", isPackaged],
+  [
+    "service",
+    ({ head, words }) =>
+      head.wordClass !== "supply" &&
+      words.some((word) => word.wordClass === "verb" && !TYPE_VERBS.has(word.key)),
+  ],
+  ["material", ({ heading }) => heading?.name === "material"],
+  [
+    "service",
+    ({ head, unit }) => APPLIED_SUPPLIES.has(head.singular) && (unit === "m" || unit === "m²"),
+  ],
+  ["material", ({ head }) => head.wordClass === "supply"],
+  ["service", ({ unit }) => isTime(unit) || unit === "m²" || unit === "mês" || unit === "km"],
+  ["service", ({ head }) => head.wordClass === "place" || BUILT_THINGS.has(head.singular)],
+  ["service", ({ heading, words }) => heading !== undefined || words.some(isAction)],
+];
+
 export function kindOf(
   words: readonly Token[],
-  unit: string | undefined,
+  unit: Unit | undefined,
   heading: Statement["heading"],
 ): ItemKind {
   const [head] = words;
-  const byTime = isAmong(["h", "diária"], unit);
-  if (!head) return byTime ? "labour" : unit === "ponto" ? "service" : "material";
-  if (head.wordClass === "labour" || /^(diaria|hora)$/.test(head.singular)) return "labour";
-  if (heading?.direct) return heading.name === "material" ? "material" : "service";
-  if (isAmong(PACKAGING_UNITS, unit) && head.wordClass === "work" && words.length === 1)
-    return "material";
-  if (isAction(head) || head.singular === "ponto" || unit === "ponto") return "service";
-  if (words.some((word) => word.wordClass === "labour") && byTime) return "labour";
-  if (isAmong(PACKAGING_UNITS, unit)) return "material";
-  if (
-    head.wordClass !== "supply" &&
-    words.some((word) => word.wordClass === "verb" && !TYPES.has(word.key))
-  )
-    return "service";
-  if (heading?.name === "material") return "material";
-  const isLaid = isAmong(["m", "m²"], unit) && /^(gesso|massa|drywall)$/.test(head.singular);
-  if (head.wordClass === "supply" && !isLaid) return "material";
-  if (isLaid || byTime || unit === "m²" || unit === "mês" || head.wordClass === "place")
-    return "service";
-  if (
-    heading ||
-    words.some(isAction) ||
-    /^(parede|teto|muro|piso|forro|telhado|laje|rampa|base|alicerce|escada|pilar|viga)$/.test(
-      head.singular,
-    )
-  )
-    return "service";
-  return "material";
+  if (!head) return isTime(unit) ? "labour" : unit === "ponto" ? "service" : "material";
+  const evidence = { head, words, unit, heading };
+  return KINDS.find(([, holds]) => holds(evidence))?.[0] ?? "material";
 }

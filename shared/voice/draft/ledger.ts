@@ -1,200 +1,190 @@
 import type { Statement } from "../clauses/clauses";
-import type { Scene } from "../clauses/scene";
-import { countShared, isNear, sizesClash } from "../knowledge/terms";
+import { type Scene, seamAt } from "../clauses/scene";
+import { collectiveOf } from "../numbers/units";
 import { keySet } from "../tokens/keys";
-import type { Range } from "../tokens/token";
+import { PAUSE, type Range, tokenAt } from "../tokens/token";
 import type { OpenLine } from "../types";
+import { OF } from "../vocabulary/markers";
 import { LAST_LINE } from "../vocabulary/phrases";
-import { completeFrom } from "./ellipsis";
-import { type Entry, entryOf, entryOfOpenLine } from "./entry";
-
-export interface Ledger {
-  entries: Entry[];
-  /** Statements that made no line and changed none. */
-  unplaced: Range[];
-}
+import { inherited, withWorkOf } from "./ellipsis";
+import { type Entry, entryOf, entryOfOpenLine, isOpen, isUnpriced, named } from "./entry";
+import { linesMeant, NAMED } from "./reference";
+import { rename, revise, withBareNumberPlaced } from "./revision";
+import { isQuantity } from "./wording";
 
 const lastLine = keySet(LAST_LINE);
-/** No one corrects a line from further back, and looking further would make long texts slow. */
-const MOST_LINES_BACK = 200;
+const RECENT_LINES = 5;
 
-function likeness(said: Entry, line: Entry): number {
-  const nouns = said.terms.nouns.filter((noun) =>
-    line.terms.nouns.some((other) => isNear(noun, other)),
-  ).length;
-  const actions = countShared(said.terms.actions, line.terms.actions);
-  if (
-    nouns + actions === 0 ||
-    (nouns === 0 && said.terms.nouns.length > 0 && line.terms.nouns.length > 0)
-  )
-    return 0;
-  if (actions === 0 && said.terms.actions.length > 0 && line.terms.actions.length > 0) return 0;
-  const count = ({ terms }: Entry) => terms.nouns.length + terms.actions.length;
-  const sizes = sizesClash(said.terms, line.terms)
-    ? -0.25
-    : countShared(said.terms.sizes, line.terms.sizes) / 4;
-  return (nouns + actions) / count(said) + (nouns + actions) / count(line) / 4 + sizes;
-}
+const hasFigures = (said: Entry) =>
+  said.quantity !== undefined || !isUnpriced(said) || said.basis !== undefined;
 
-/** The line that some words point back to; the later of two equals. */
-function findTarget(entries: readonly Entry[], said: Entry, least: number): Entry | undefined {
-  let [target, best]: [Entry | undefined, number] = [undefined, least];
-  for (const entry of entries.slice(-MOST_LINES_BACK)) {
-    const fit = entry.removed ? 0 : likeness(said, entry);
-    if (fit >= best) [target, best] = [entry, fit];
-  }
-  return target;
-}
-
-const ratio = (a: number, b: number) => Math.abs(Math.log((a + 0.01) / (b + 0.01)));
-
-/** "Não, quatro" may mean the count or the price: it replaces the one that it is nearer to. */
-function settleBareNumber(said: Entry, statement: Statement, target: Entry): void {
-  const { price, quantity } = statement;
-  if (said.basis || said.unit || price?.marked || (price && quantity) || said.words.length > 0)
-    return;
-  const value = quantity?.value ?? (price ? price.cents / 100 : undefined);
-  if (value === undefined || target.quantity === undefined) return;
-  const isCount =
-    target.cents === undefined || ratio(value, target.quantity) < ratio(value, target.cents / 100);
-  if (isCount) [said.quantity, said.cents] = [value, undefined];
-}
-
-function patch(target: Entry, said: Entry): void {
-  const renames =
-    !target.description ||
-    (said.terms.sizes.length > 0 && said.words.length > 0 && sizesClash(said.terms, target.terms));
-  if (renames && said.description)
-    Object.assign(target, {
-      description: said.description,
-      terms: said.terms,
-      words: said.words,
-      kind: said.kind,
-    });
-  target.quantity = said.quantity ?? target.quantity;
-  if (said.unit && !(said.unit === "m" && target.unit?.startsWith("m"))) target.unit = said.unit;
-  target.cents = said.cents ?? target.cents;
-  target.basis = said.basis ?? target.basis;
-  target.priceToCome ||= said.priceToCome;
-  if (target.to === 0) target.from = said.from;
-  if (target.to === 0 || said.from - target.to < 4) target.to = said.to;
-}
-
-class Bookkeeper implements Ledger {
+/** Plays statements in order over the lines so far: adding, correcting and removing. */
+export class Ledger {
+  readonly entries: Entry[];
+  /** Statements that made no line and changed none. */
   readonly unplaced: Range[] = [];
+  /** Statements that were acted on by a guess, or that asked for what could not be done. */
+  readonly unsure: Range[] = [];
   private last: Entry | undefined;
   /** The figures that the last correction replaced: "são quinze, não doze" ends by denying one. */
   private replaced: (number | undefined)[] = [];
 
   constructor(
     private readonly scene: Scene,
-    readonly entries: Entry[],
+    openLines: readonly OpenLine[],
   ) {
-    this.last = entries[entries.length - 1];
+    this.entries = openLines.map(entryOfOpenLine);
+    this.last = this.entries[this.entries.length - 1];
   }
 
   record(statement: Statement): void {
     const said = entryOf(this.scene, statement);
-    if (statement.intent === "remove") this.remove(said);
+    if (statement.intent === "remove") this.remove(said, statement.certain);
     else if (statement.intent === "correct") this.correct(said, statement);
     else this.add(said, statement);
   }
 
-  private remove(said: Entry): void {
-    const pointsBack = said.words.every((word) => lastLine.has(word.key));
+  /** The line that the words name; of several equals, the latest. */
+  private find(said: Entry, least: number, mustBeSure = true): Entry | undefined {
+    const meant = linesMeant(this.entries, said, least);
+    if (meant.length > 1 && mustBeSure && meant[meant.length - 1] !== this.last)
+      this.unsure.push(said);
+    return meant.pop();
+  }
+
+  private remove(said: Entry, certain: boolean): void {
     const { last } = this;
-    // "O nicho pode tirar": the thing was named first, and taken for a line.
-    const namedFirst = pointsBack && last && last.cents === undefined && last.to >= said.from - 2;
-    const earlier = namedFirst ? findTarget(this.entries.slice(0, -1), last, 0.5) : undefined;
-    if (earlier) Object.assign(earlier, { removed: true, from: last?.from, to: said.to });
-    const target = pointsBack ? last : findTarget(this.entries, said, 0.5);
-    if (target) Object.assign(target, { removed: true, from: said.from, to: said.to });
-    else if (said.cents === undefined) this.unplaced.push(said);
-    else
-      this.push({
+    let target: Entry | undefined;
+    if (!said.words.every(({ key }) => lastLine.has(key))) {
+      target = this.find(said, certain ? NAMED.loosely : NAMED.wholly);
+    } else if (last && !hasFigures(last) && !isOpen(last) && last.to >= said.from - 2) {
+      // "O nicho pode tirar": the thing was named first, and taken for a line.
+      target = this.find(last, NAMED.loosely);
+      if (target || certain) last.removed = true;
+    } else if (certain) target = last;
+
+    if (!target && !isUnpriced(said)) {
+      // "Tira o entulho, 150" asks for work.
+      return this.push({
         ...said,
-        description: `Tirar ${said.description.toLowerCase()}`,
-        kind: "service",
+        ...named(`Tirar ${said.description.toLowerCase()}`, said.words, "service"),
       });
+    }
+    if (target ? !certain : certain && !last?.removed) this.unsure.push(said);
+    const left = (target?.quantity ?? 1) - (said.quantity ?? Infinity);
+    if (!target) this.unplaced.push(said);
+    else if (left > 0) this.amend(target, { ...said, quantity: left, basis: undefined });
+    else Object.assign(target, { removed: true, from: said.from, to: said.to });
+    if (this.last?.removed) this.last = this.entries.findLast((entry) => !entry.removed);
   }
 
   private correct(said: Entry, statement: Statement): void {
-    const hasFigures =
-      said.quantity !== undefined || said.cents !== undefined || said.basis !== undefined;
-    if (!hasFigures && !said.description) return;
-    const named = said.words.length > 0 ? findTarget(this.entries, said, 0.5) : undefined;
-    const { last } = this;
-    const isUnfinished =
-      last !== undefined &&
-      last.cents === undefined &&
-      !last.priceToCome &&
-      last.openIndex === undefined;
-    const target =
-      named ?? (said.words.length === 0 || (isUnfinished && hasFigures) ? last : undefined);
-    if (!target) return hasFigures ? this.add(said, statement) : void this.unplaced.push(said);
-
+    if (!hasFigures(said) && !said.description && !said.priceToCome) return;
     const figures = [said.quantity, said.cents, said.cents && said.cents / 100];
     if (!said.description && figures.some((figure) => figure && this.replaced.includes(figure)))
       return;
-    settleBareNumber(said, statement, target);
 
-    if (!named && said.words.length > 0) {
-      completeFrom(this.scene, said, target);
-      target.description = "";
+    const { last } = this;
+    const target = said.words.length === 0 ? last : this.find(said, NAMED.loosely);
+    if (target) {
+      const isSize =
+        said.words.length === 0 && /^\d/.test(said.description) && target.terms.sizes.length > 0;
+      if (isSize)
+        rename(
+          target,
+          named(
+            target.description.replace(/\d[\d,./]*/, said.description.split(" ")[0] ?? ""),
+            target.words,
+            target.kind,
+          ),
+        );
+      return this.amend(target, withBareNumberPlaced(said, target));
     }
-    this.amend(target, said);
+    // Another thing altogether: "troca da torneira, não, do sifão".
+    const isUnfinished = last && isUnpriced(last) && !last.priceToCome && !isOpen(last);
+    const swapsThing = !hasFigures(said) && statement.certain && !said.priceToCome;
+    if (
+      last &&
+      said.from - last.to < RECENT_LINES &&
+      (hasFigures(said) ? isUnfinished : swapsThing)
+    ) {
+      rename(last, withWorkOf(last, said));
+      if (swapsThing) this.unsure.push(said);
+      return this.amend(last, said);
+    }
+    if (!hasFigures(said) && !said.priceToCome) return void this.unplaced.push(said);
+    if (last && isOpen(last)) this.unsure.push(said);
+    this.add(said, statement);
+  }
+
+  private add(said: Entry, statement: Statement): void {
+    const { last } = this;
+    // "Meia diária de ajudante, sendo que a diária é 140".
+    const isRate = said.description.toLowerCase() === last?.unit && said.quantity === undefined;
+    if (!said.description || (isRate && last && isUnpriced(last))) {
+      const fits = last && (isUnpriced(last) || isUnpriced(said) || isOpen(last));
+      if (fits) this.amend(last, isRate ? { ...said, basis: "each" } : said);
+      else this.unplaced.push(said);
+    } else if (!this.fillIn(said, statement)) {
+      this.borrowMeasure(said);
+      // "10 metros de fio 2,5 e 20 de 1,5".
+      const [count] = statement.wording;
+      const dropsUnit =
+        count &&
+        isQuantity(count) &&
+        OF.has(tokenAt(this.scene.tokens, count.to).key) &&
+        !said.unit;
+      if (dropsUnit && !collectiveOf(tokenAt(this.scene.tokens, count.to - 1)))
+        said.unit = last?.unit;
+      this.push({ ...said, ...inherited(this.scene, said, this.entries.slice(-RECENT_LINES)) });
+    }
+  }
+
+  /** With no word of correction, words about an earlier line give what it lacks, or count it again. */
+  private fillIn(said: Entry, { wording, from }: Statement): boolean {
+    const seam = seamAt(this.scene, from);
+    const least = seam.article ? NAMED.wholly : NAMED.exactly;
+    const countsFirst = wording[0] !== undefined && isQuantity(wording[0]);
+    const isMore = tokenAt(this.scene.tokens, from - 1).key === "mais";
+    const target = said.announced
+      ? undefined
+      : this.find(said, countsFirst || seam.pause > PAUSE.none ? NAMED.wholly : least, false);
+    if (!target) return false;
+
+    if (countsFirst) {
+      if (!isOpen(target) || !isUnpriced(said)) return false;
+      this.amend(target, {
+        ...said,
+        quantity: (said.quantity ?? 1) + (isMore ? (target.quantity ?? 1) : 0),
+      });
+      return true;
+    }
+    const isSame = seam.article || linesMeant([target], said, NAMED.exactly).length > 0;
+    const prices =
+      !isUnpriced(said) && (isUnpriced(target) || (isOpen(target) && isSame && !isMore));
+    const recounts =
+      isUnpriced(said) &&
+      said.quantity !== undefined &&
+      (isSame || (said.unit !== undefined && said.unit !== "un" && said.unit === target.unit));
+    if (prices || recounts) this.amend(target, said);
+    if (recounts && !seam.article) this.unsure.push(said);
+    return prices || recounts;
+  }
+
+  /** "A sala é 4 por 5, o contrapiso a 30 o metro": the room only gave the measure. */
+  private borrowMeasure(said: Entry): void {
+    const room = this.entries[this.entries.length - 1];
+    if (!room?.unit?.startsWith("m") || !isUnpriced(room) || room.words[0]?.wordClass !== "place")
+      return;
+    if (said.quantity !== undefined || said.basis !== "each") return;
+    Object.assign(said, { quantity: room.quantity, unit: room.unit, from: room.from });
+    this.entries.pop();
   }
 
   private amend(target: Entry, said: Entry): void {
     this.replaced = [said.quantity && target.quantity, said.cents && target.cents];
-    patch(target, said);
+    revise(target, said);
     this.last = target;
-  }
-
-  /** With no word of correction, words about an earlier line fill in what it lacks. */
-  private add(said: Entry, statement: Statement): void {
-    const { last } = this;
-    if (!said.description) {
-      if (last && said.priceToCome && said.cents === undefined) last.priceToCome = true;
-      else if (
-        last &&
-        (last.cents === undefined || said.cents === undefined || last.openIndex !== undefined)
-      )
-        this.amend(last, said);
-      else this.unplaced.push(said);
-      return;
-    }
-    const seam = this.scene.seams[statement.from];
-    const target =
-      findTarget(this.entries, said, 1) ??
-      (said.description.toLowerCase() === last?.unit ? last : undefined);
-    const isDefinite = seam?.article === true || seam?.pause !== 0;
-    const countsFirst = statement.wording[0]?.meaning.type === "quantity";
-    if (said.description.toLowerCase() === target?.unit) said.basis = "each";
-    if (target && !said.announced && !countsFirst && isDefinite) {
-      const fillsPrice = said.cents !== undefined && target.cents === undefined;
-      const recounts = said.cents === undefined && said.quantity !== undefined && seam?.article;
-      if (fillsPrice || recounts || target.openIndex !== undefined) return this.amend(target, said);
-    }
-    if (
-      target?.openIndex !== undefined &&
-      said.cents === undefined &&
-      said.quantity !== undefined
-    ) {
-      const quantity = said.quantity + (seam?.link ? (target.quantity ?? 1) : 0);
-      return this.amend(target, { ...said, quantity });
-    }
-    // "A sala é 4 por 5, o contrapiso a 30 o metro": the room only gave the measure.
-    const lendsMeasure =
-      last?.quantity &&
-      last.unit?.startsWith("m") &&
-      last.cents === undefined &&
-      last.words[0]?.wordClass === "place";
-    if (lendsMeasure && said.quantity === undefined && said.basis === "each") {
-      Object.assign(said, { quantity: last.quantity, unit: last.unit, from: last.from });
-      this.entries.pop();
-    } else if (last) completeFrom(this.scene, said, last);
-    this.push(said);
   }
 
   private push(entry: Entry): void {
@@ -202,15 +192,4 @@ class Bookkeeper implements Ledger {
     this.last = entry;
     this.replaced = [];
   }
-}
-
-/** Plays the statements in order over the lines already there: adding, correcting and removing. */
-export function keepLedger(
-  scene: Scene,
-  statements: readonly Statement[],
-  openLines: readonly OpenLine[],
-): Ledger {
-  const books = new Bookkeeper(scene, openLines.map(entryOfOpenLine));
-  for (const statement of statements) books.record(statement);
-  return books;
 }

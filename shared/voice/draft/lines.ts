@@ -1,9 +1,10 @@
 import { formatQuantity, toThousandths } from "../../brazil/quantity";
 import { LIMITS } from "../../model/limits";
+import { subtotalOf } from "../../quote/totals";
 import type { Basis } from "../clauses/piece";
 import { findListed, type PriceList } from "../knowledge/price-list";
 import type { LineValues, OpenLine, PriceListEntry } from "../types";
-import type { Entry } from "./entry";
+import { type Entry, isOpen } from "./entry";
 
 /** A line with its price settled, and the other ways in which it could have been. */
 export interface PricedLine {
@@ -12,75 +13,88 @@ export interface PricedLine {
   priceFromList: boolean;
   /** Set where a price was said after a quantity with nothing to tell each from total. */
   eachOrTotal?: { each: LineValues; total: LineValues };
-  /** Other entries of the price list that fit as well. */
   alternatives: LineValues[];
 }
 
-const roundQuantity = (quantity: number) => toThousandths(quantity) / 1_000;
+const MOST_ALTERNATIVES = 3;
+/** Cents: few things that are counted cost less than this each, and few areas more than this a metre. */
+const CHEAP = 500;
+const DEAR_BY_THE_METRE = 20_000;
 
-/** A total that does not divide stays whole, as one unit with the count in its description. */
-export function splitTotal(line: LineValues, cents: number): LineValues {
-  const unitPrice = (cents * 1_000) / toThousandths(line.quantity);
-  if (Number.isInteger(unitPrice)) return { ...line, unitPrice };
-  const description = `${line.description} (${formatQuantity(line.quantity)} ${line.unit})`;
-  return {
-    description: description.slice(0, LIMITS.description),
-    quantity: 1,
-    unit: "un",
-    unitPrice: cents,
-  };
+export const sumOfLines = (lines: readonly LineValues[]): number =>
+  subtotalOf(lines.map(({ quantity, unitPrice }) => ({ quantity, unitPrice: unitPrice ?? 0 })));
+
+export const sumOf = (lines: readonly PricedLine[]): number =>
+  sumOfLines(lines.map(({ line }) => line));
+
+export function isWithinLimits({ quantity, unitPrice }: LineValues): boolean {
+  const cents = unitPrice ?? 0;
+  return quantity > 0 && quantity < LIMITS.quantity && Math.max(1, quantity) * cents < LIMITS.cents;
 }
 
-/** The likelier basis of an unmarked price. */
-function guessBasis(
-  { quantity, unit }: LineValues,
-  cents: number,
-  listed: PriceListEntry | undefined,
-): Basis {
-  const perUnit = cents / quantity;
-  if (listed)
-    return Math.abs(Math.log(cents / listed.unitPrice)) <=
-      Math.abs(Math.log(perUnit / listed.unitPrice))
-      ? "each"
-      : "total";
+/** A total that does not divide stays whole, as one unit with the count in its description. */
+function splitTotal(line: LineValues, cents: number): LineValues {
+  const unitPrice = (cents * 1_000) / toThousandths(line.quantity);
+  if (Number.isInteger(unitPrice) || !isWithinLimits({ ...line, unitPrice: 0 }))
+    return { ...line, unitPrice };
+  const count = ` (${formatQuantity(line.quantity)} ${line.unit})`;
+  const description = line.description.slice(0, LIMITS.description - count.length) + count;
+  return { description, quantity: 1, unit: "un", unitPrice: cents };
+}
+
+/** The likelier basis of an unmarked price. The provider is asked either way. */
+function guessBasis({ quantity, unit }: LineValues, cents: number, listed?: PriceListEntry): Basis {
+  const share = cents / quantity;
+  if (listed) {
+    const offBy = (price: number) => Math.abs(Math.log(price / listed.unitPrice));
+    return offBy(cents) <= offBy(share) ? "each" : "total";
+  }
   if (quantity < 1) return "total";
-  if (cents % 100 !== 0 || !Number.isInteger(perUnit / 10))
-    return unit === "m²" && cents >= 20_000 ? "total" : "each";
-  if (unit === "m²" || unit === "m") return perUnit >= 500 && cents >= 10_000 ? "total" : "each";
-  return unit === "un" ? "total" : "each";
+  if (share < CHEAP) return "each";
+  if (unit === "m" || unit === "m²") return cents >= DEAR_BY_THE_METRE ? "total" : "each";
+  // Totals are round, and divide evenly.
+  return unit === "un" && cents % 100 === 0 && share % 10 === 0 ? "total" : "each";
+}
+
+/** "Mão de obra dois e meio" is not R$ 2,50: the thousands went unsaid. */
+function dropsThousands({ cents, marked, quantity, kind, words, basis }: Entry): boolean {
+  const isBigJob = kind !== "material" || words[0]?.wordClass === "fixture";
+  return (
+    isBigJob &&
+    !marked &&
+    !basis &&
+    quantity === undefined &&
+    !!cents &&
+    cents < 1_000 &&
+    cents % 50 === 0
+  );
 }
 
 export function priceLine(entry: Entry, priceList: PriceList): PricedLine {
   const { cents } = entry;
   const said = { priced: cents !== undefined, unit: entry.unit };
-  const [listed, ...others] =
-    entry.openIndex === undefined ? findListed(priceList, entry.terms, said) : [];
+  const [listed, ...others] = isOpen(entry) ? [] : findListed(priceList, entry.terms, said);
   const valuesFrom = (source: PriceListEntry | undefined): LineValues => ({
     description: source?.description ?? entry.description.slice(0, LIMITS.description),
-    quantity: roundQuantity(entry.quantity ?? 1),
+    quantity: toThousandths(entry.quantity ?? 1) / 1_000,
     unit: source?.unit ?? entry.unit ?? "un",
     unitPrice: cents ?? (entry.priceToCome ? null : (source?.unitPrice ?? null)),
   });
   const each = valuesFrom(listed);
-  const kind = listed?.kind ?? entry.kind;
   const priceFromList = cents === undefined && each.unitPrice !== null;
-  const alternatives = priceFromList ? others.slice(0, 3).map(valuesFrom) : [];
-  const priced = { entry, priceFromList, alternatives };
-  if (!cents || each.quantity === 1 || entry.basis === "each")
-    return { ...priced, line: { kind, ...each } };
+  const settle = (values: LineValues, alternatives: LineValues[] = []): PricedLine => ({
+    entry,
+    line: { kind: listed?.kind ?? entry.kind, ...values },
+    priceFromList,
+    alternatives,
+  });
 
+  if (priceFromList) return settle(each, others.slice(0, MOST_ALTERNATIVES).map(valuesFrom));
+  if (cents && !listed && dropsThousands(entry))
+    return settle({ ...each, unitPrice: cents * 1_000 }, [each]);
+  if (!cents || each.quantity === 1 || entry.basis === "each") return settle(each);
   const total = splitTotal(each, cents);
-  const basis = entry.basis ?? guessBasis(each, cents, listed);
-  const line = { kind, ...(basis === "each" ? each : total) };
-  return { ...priced, line, eachOrTotal: entry.basis ? undefined : { each, total } };
-}
-
-export function isWithinLimits({ quantity, unitPrice }: LineValues): boolean {
-  const cents = unitPrice ?? 0;
-  return (
-    quantity > 0 &&
-    quantity < LIMITS.quantity &&
-    cents < LIMITS.cents &&
-    quantity * cents < LIMITS.cents
-  );
+  if (entry.basis === "total") return settle(total);
+  const likelier = guessBasis(each, cents, listed) === "each" ? each : total;
+  return { ...settle(likelier), eachOrTotal: { each, total } };
 }

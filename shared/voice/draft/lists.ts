@@ -1,20 +1,25 @@
 import type { Statement } from "../clauses/clauses";
 import type { Piece } from "../clauses/piece";
 import { type Scene, seamAt } from "../clauses/scene";
+import { printNumber } from "../numbers/numerals";
 import { isAction, isThing, PAUSE, tokenAt } from "../tokens/token";
+import { isQuantity, printedAs, wordsIn } from "./wording";
+
+// Several things named in a row are one line if they share a price, and a line each if they have none.
 
 function startsItem(scene: Scene, piece: Piece, item: readonly Piece[]): boolean {
   const seam = seamAt(scene, piece.from);
   const token = tokenAt(scene.tokens, piece.from);
   if (piece.meaning.type !== "word" || scene.mentions[piece.from] === "inside") return false;
   if ((!seam.link && seam.pause === PAUSE.none) || seam.preposition) return false;
-  const namesWork = item.some(({ from }) => isAction(tokenAt(scene.tokens, from)));
   // "Lixar e pintar o portão" and "pintar sala e quarto" are one job each.
-  return isAction(token) ? !isAction(seam.previous) : isThing(token) && !namesWork;
+  return isAction(token)
+    ? !isAction(seam.previous)
+    : isThing(token) && !wordsIn(scene, item).some(isAction);
 }
 
-/** One price holds a list together. With none, each item will need its own: "cimento, areia e cal". */
-export function splitUnpriced(scene: Scene, statement: Statement): Statement[] {
+/** "Cimento, areia e cal". */
+function split(scene: Scene, statement: Statement): Statement[] {
   if (statement.price || statement.intent !== "add") return [statement];
   const items: Piece[][] = [];
   for (const piece of statement.wording) {
@@ -28,8 +33,52 @@ export function splitUnpriced(scene: Scene, statement: Statement): Statement[] {
     wording,
     from: wording[0]?.from ?? statement.from,
     to: at === items.length - 1 ? statement.to : (wording[wording.length - 1]?.to ?? statement.to),
-    quantity: wording.some(({ meaning }) => meaning === statement.quantity)
-      ? statement.quantity
-      : undefined,
+    quantity: wording.some(isQuantity) ? statement.quantity : undefined,
   }));
+}
+
+/** Whether an unpriced statement is covered by the price of the one after it. */
+function sharesPrice(scene: Scene, first: Statement, priced: Statement): boolean {
+  const isOpen =
+    !first.price && !first.priceToCome && first.intent === "add" && priced.intent === "add";
+  if (!isOpen || !priced.price?.cents || priced.heading?.direct) return false;
+  const [head] = wordsIn(scene, first.wording);
+  const [nextHead] = wordsIn(scene, priced.wording);
+  const seam = seamAt(scene, priced.from);
+  if (!head || !nextHead || seam.contact || seam.previous !== tokenAt(scene.tokens, first.to - 1))
+    return false;
+
+  const forAll = priced.basis?.basis === "total" && priced.basis.count === undefined;
+  const isListed = first.wording.some(({ meaning }) => meaning.type === "word" && meaning.listed);
+  if (isListed || seam.pause === PAUSE.line) return false;
+  if (forAll) return isAction(head) || first.quantity !== undefined;
+  const areSteps = head.wordClass === "verb" && nextHead.wordClass === "verb";
+  return areSteps && seam.pause < PAUSE.stop && !first.quantity && !priced.quantity;
+}
+
+/** "Instalação de 4 câmeras e 1 DVR, 500 tudo": the counts become part of the description. */
+function bundle(first: Statement, priced: Statement): Statement {
+  const wording = [...first.wording, ...priced.wording].map((piece) => {
+    const { meaning } = piece;
+    if (meaning.type !== "quantity") return piece;
+    const unit = meaning.noun ?? (meaning.unit === "un" ? undefined : meaning.unit);
+    return printedAs(piece, `${printNumber(meaning.value)} ${unit ?? ""}`.trim());
+  });
+  return { ...priced, from: first.from, heading: first.heading, wording, quantity: undefined };
+}
+
+const LARGEST_BUNDLE = 8;
+
+export function regroup(scene: Scene, statements: readonly Statement[]): Statement[] {
+  const grouped: Statement[] = [];
+  for (let statement of statements) {
+    for (let size = 1; size < LARGEST_BUNDLE; size++) {
+      const before = grouped[grouped.length - 1];
+      if (!before || !sharesPrice(scene, before, statement)) break;
+      statement = bundle(before, statement);
+      grouped.pop();
+    }
+    grouped.push(statement);
+  }
+  return grouped.flatMap((statement) => split(scene, statement));
 }

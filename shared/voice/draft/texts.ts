@@ -1,20 +1,24 @@
 import { LIMITS } from "../../model/limits";
 import type { Scene } from "../clauses/scene";
-import { isGlue, PAUSE, spanOf } from "../tokens/token";
+import { capitalise } from "../contact/proper-names";
+import { isContent, isGlue, PAUSE, type Range, spanOf, tokenAt } from "../tokens/token";
 import type { Heard, VoiceDraft } from "../types";
-import { type Passage, printProse, saysSomething, type Subject } from "./prose";
+import type { Passage, Subject } from "./passages";
 
 type Texts = Pick<VoiceDraft, "paymentTerms" | "schedule" | "warranty" | "notes" | "leftovers">;
 
-/** Puts passages in order, and makes one of those that are one sentence about one subject. */
+const LONGEST_SCRAP = 3;
+
+/** Makes one passage of those that are one sentence: "a tinta" and "é por conta dela". */
 function joinNeighbours({ tokens }: Scene, passages: readonly Passage[]): Passage[] {
   const joined: Passage[] = [];
-  for (const passage of [...passages].sort((a, b) => a.from - b.from)) {
+  for (const passage of passages) {
     const last = joined[joined.length - 1];
+    const completes =
+      last?.subject === "leftover" && passage.subject === "notes" && last.to >= passage.from;
     const runsOn =
       last !== undefined &&
-      (last.subject === passage.subject ||
-        (last.subject === "leftover" && passage.subject === "notes" && last.to === passage.from)) &&
+      (last.subject === passage.subject || completes) &&
       tokens.slice(last.to, passage.from).every(isGlue) &&
       tokens.slice(last.to, passage.from + 1).every(({ pause }) => pause < PAUSE.stop);
     if (runsOn)
@@ -24,30 +28,44 @@ function joinNeighbours({ tokens }: Scene, passages: readonly Passage[]): Passag
   return joined;
 }
 
+/** "Que ela desistiu", or the "casa" of "casa do seu Jorge": nothing that a note needs. */
+function isScrap({ tokens, taken }: Scene, { from, to }: Range): boolean {
+  const said = tokens.slice(from, to).filter((token) => !isGlue(token));
+  if (taken[to] && said.every(({ wordClass, key }) => wordClass === "place" || key === "material"))
+    return true;
+  return said.length <= LONGEST_SCRAP && !said.some((token) => isContent(token) || token.digits);
+}
+
+/** The words as they were said, less the noises and the client's details. */
+function print({ transcript, tokens, taken }: Scene, { from, to }: Range): string {
+  let text = "";
+  for (let at = from; at < to; at++) {
+    const token = tokenAt(tokens, at);
+    if (taken[at] || token.wordClass === "noise") continue;
+    const gap = transcript.slice(tokenAt(tokens, at - 1).end, token.start).replace(/\s+/g, " ");
+    text += (text ? gap : "") + token.text;
+  }
+  return capitalise(
+    /\p{Ll}/u.test(text) ? text : text.replace(/\p{L}{2,}/gu, (word) => word.toLowerCase()),
+  );
+}
+
 /** Files each passage under its field. What would overflow a field is left over, not lost. */
 export function fileTexts(scene: Scene, passages: readonly Passage[]): Texts {
   const fields: Partial<Record<Subject, Heard<string>>> = {};
   const leftovers: Heard<string>[] = [];
   for (const passage of joinNeighbours(scene, passages)) {
     const { subject } = passage;
-    if (subject === "leftover" && !saysSomething(scene, passage)) continue;
-    const heard = { value: printProse(scene, passage), span: spanOf(scene.tokens, passage) };
-    if (!heard.value) continue;
+    const heard = { value: print(scene, passage), span: spanOf(scene.tokens, passage) };
+    if (!heard.value || (subject === "leftover" && isScrap(scene, passage))) continue;
+
     const held = fields[subject];
     const value = held ? `${held.value}. ${heard.value}` : heard.value;
-    if (
-      subject === "leftover" ||
-      value.length > (subject === "notes" ? LIMITS.notes : LIMITS.terms)
-    )
-      leftovers.push(heard);
+    const limit = subject === "notes" ? LIMITS.notes : LIMITS.terms;
+    if (subject === "leftover" || value.length > limit) leftovers.push(heard);
     else
       fields[subject] = { value, span: { start: (held ?? heard).span.start, end: heard.span.end } };
   }
-  return {
-    paymentTerms: fields.payment ?? null,
-    schedule: fields.schedule ?? null,
-    warranty: fields.warranty ?? null,
-    notes: fields.notes ?? null,
-    leftovers,
-  };
+  const { payment = null, schedule = null, warranty = null, notes = null } = fields;
+  return { paymentTerms: payment, schedule, warranty, notes, leftovers };
 }

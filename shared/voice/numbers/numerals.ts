@@ -6,7 +6,10 @@ const VULGAR_FRACTIONS: Record<string, number> = { "½": 0.5, "¼": 0.25, "¾": 
 const FRACTION_DROPPED = 3;
 const MOST_DECIMALS = 3;
 
-export const isHalf = (token: Token): boolean => token.key === "meio" || token.key === "meia";
+export const printNumber = (value: number): string =>
+  String(Math.round(value * 1_000) / 1_000).replace(".", ",");
+
+const isHalf = (token: Token): boolean => token.key === "meio" || token.key === "meia";
 
 /** Whether "e meio" or "e meia" comes at this position. */
 export const andAHalf = (tokens: readonly Token[], at: number): boolean =>

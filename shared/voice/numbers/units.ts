@@ -1,6 +1,7 @@
 import { keyOf, keySet, valueByWord, wordsOf } from "../tokens/keys";
 import { following, type Token, tokenAt } from "../tokens/token";
 import { NOT_PACKAGING, type Unit, UNITS } from "../vocabulary/measures";
+import { COLLECTIVES } from "../vocabulary/numbers";
 
 const units = valueByWord(UNITS, (unit) => unit as Unit);
 
@@ -10,6 +11,10 @@ const notPackaging = new Map(
     return [keyOf(container), keySet(contents.replace(/,/g, " "))];
   }),
 );
+
+const collectives = valueByWord(COLLECTIVES, Number);
+
+export const collectiveOf = (token: Token): number | undefined => collectives.get(token.key);
 
 export const unitOf = (token: Token): Unit | undefined =>
   units.get(token.key) ?? units.get(token.singular);

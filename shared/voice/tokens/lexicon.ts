@@ -69,7 +69,8 @@ function classByEnding(singular: string): WordClass {
 
 export function classOf(key: string, singular: string, isName = false): WordClass {
   const listed = classes.get(key);
-  if (listed) return listed;
+  // The "São" of São Paulo.
+  if (listed) return isName && key === "sao" ? "unknown" : listed;
   const asNoun = classes.get(singular);
   if (asNoun && NOUN_CLASSES.has(asNoun)) return asNoun;
   if (classes.get(singular.replace(/^(re|des)/, "")) === "work") return "work";

@@ -1,15 +1,17 @@
 import type { Numeral } from "../numbers/cardinals";
 import { percentagesAt, type Speech } from "../numbers/speech";
 import { addTo, keyOf, wordsOf } from "./keys";
-import { PAUSE, type Range, tokenAt } from "./token";
+import { following, PAUSE, type Range, type Token, tokenAt } from "./token";
 
 // A pattern is a row of slots: "a|b" takes either word, and a trailing "?" makes the slot optional.
-// "#" takes a number, "$" an amount of money and "%" a percentage. No match crosses a full stop.
+// "#" takes a number, "$" an amount of money and "%" a percentage. "..." passes over a few
+// words that name no work or thing. No match crosses a full stop.
 
 interface Slot {
   words: ReadonlySet<string>;
   number: "#" | "$" | "%" | undefined;
   optional: boolean;
+  gap: boolean;
 }
 
 interface Pattern<T> {
@@ -27,12 +29,30 @@ export interface Match<T> extends Range {
 export type PhraseBook<T> = ReadonlyMap<string, readonly Pattern<T>[]>;
 
 const ANY_NUMBER = "#";
+const LONGEST_GAP = 4;
+const SKIPPABLE = new Set([
+  "article",
+  "preposition",
+  "noise",
+  "filler",
+  "lead",
+  "talk",
+  "term",
+  "unknown",
+]);
+
+const isSkippable = (token: Token) => SKIPPABLE.has(token.wordClass) || token.key === "ai";
 
 function readSlot(text: string): Slot {
   const optional = text.endsWith("?");
   const body = optional ? text.slice(0, -1) : text;
   const number = body === "#" || body === "$" || body === "%" ? body : undefined;
-  return { words: new Set(number ? [ANY_NUMBER] : body.split("|").map(keyOf)), number, optional };
+  return {
+    words: new Set(number ? [ANY_NUMBER] : body.split("|").map(keyOf)),
+    number,
+    optional,
+    gap: text === "...",
+  };
 }
 
 export function phraseBook<T>(entries: [patterns: readonly string[], meaning: T][]): PhraseBook<T> {
@@ -65,7 +85,12 @@ function matchSlots(
   const slot = slots[index];
   if (!slot) return { to: at, number: undefined };
   const token = tokenAt(speech.tokens, at);
-  if (at === from || token.pause < PAUSE.stop) {
+  if (slot.gap) {
+    for (let end = at; end <= at + LONGEST_GAP; end++) {
+      const rest = matchSlots(speech, slots, index + 1, end, from);
+      if (rest || !isSkippable(following(speech.tokens, end))) return rest;
+    }
+  } else if (at === from || token.pause < PAUSE.stop) {
     if (slot.number) {
       for (const number of numbersFor(speech, slot, at)) {
         const rest = matchSlots(speech, slots, index + 1, number.to, from);
@@ -82,9 +107,10 @@ function matchSlots(
 /** Every pattern of the book that matches at `from`, each with all the optional words it can take. */
 export function phrasesAt<T>(speech: Speech, book: PhraseBook<T>, from: number): Match<T>[] {
   const startsNumber = (speech.amounts[from]?.length ?? 0) > 0;
-  const patterns = book.get(startsNumber ? ANY_NUMBER : tokenAt(speech.tokens, from).key);
+  const byWord = book.get(tokenAt(speech.tokens, from).key) ?? [];
+  const patterns = startsNumber ? [...byWord, ...(book.get(ANY_NUMBER) ?? [])] : byWord;
   const matches: Match<T>[] = [];
-  for (const { slots, meaning } of patterns ?? []) {
+  for (const { slots, meaning } of patterns) {
     const ending = matchSlots(speech, slots, 0, from, from);
     if (ending) matches.push({ from, to: ending.to, number: ending.number, meaning });
   }

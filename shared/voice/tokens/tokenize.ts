@@ -41,7 +41,7 @@ function readToken(said: string, start: number, gap: string, previous?: Token): 
   const key = written ? keyOf(written).replace(/ /g, "-") : saidKey;
   const singular = singularOf(key);
   const digits = /^\d[\d.,]*$/.test(said);
-  const isWord = key !== "r$" && (LETTER.test(said) || /^\d|^[+=&]/.test(said));
+  const isWord = key !== "r$" && key !== "x" && (LETTER.test(said) || /^\d|^[+=&]/.test(said));
   const afterAbbreviation =
     previous !== undefined &&
     (dotted.has(previous.key) || previous.text.length > previous.end - previous.start);

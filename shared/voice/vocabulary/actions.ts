@@ -38,7 +38,7 @@ export const WORK_NOUNS = `
   assessoria acompanhamento supervisão limpa desobstrução extração tapa-buraco retrabalho varrição
   rastelagem coleta bota-fora içamento lapidação jateamento laqueação estofamento tapeçaria
   marcenaria serralheria carpintaria mecânica manicure pedicure escova maquiagem depilação massagem
-  filmagem fotografia decoração diagramação`;
+  filmagem fotografia decoração diagramação barra-de-calça barra-da-calça`;
 
 /** Each row means the same on a price list. */
 export const SAME_WORK = [
@@ -53,6 +53,10 @@ export const SAME_WORK = [
   "cortar aparar",
   "capinar carpir",
 ];
+
+/** Work that is done to things which the client already has. */
+export const TENDING_VERBS =
+  "limpar pintar montar desmontar impermeabilizar faxina podar envernizar";
 
 export const LABOUR = `
   mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador

@@ -28,7 +28,7 @@ export const FILLERS = `
   escreve isso gente nossa caramba meu-rei já-instalado já-instalada já-instalados já-instaladas
   já-colocado já-colocada novo-orçamento tua teu sua suas seus nosso mesmos mesmas macho eae eai
   fala-aí melhor irmão parceiro amigo amiga chefe patrão querida querido tabela tá-ok pode-ser
-  mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo`;
+  mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo junto juntos`;
 
 /** Verbs that bring in a line or its price, and belong to neither. */
 export const LEADS = `
@@ -55,7 +55,8 @@ export const TALK = `
   chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser puder der estiver
   indicação indicou vírgula centavo centavos fui fomos ti tu concorrente concorrência causa freguês
   freguesa inquilino escolhe escolher demais feio errado achei acha parece ninguém cadê tanto
-  por-causa`;
+  por-causa síndico síndica zelador gerente mãe pai filho filha irmã sogra sogro tia tio primo prima
+  vizinha moça menina menino guria guri mulher pessoal funcionário secretária`;
 
 /** Past and ongoing verbs are told by their endings; these words only look like them. */
 export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";
@@ -118,6 +119,6 @@ export const DOTTED = `
   sta sto jd`;
 
 /** Words that only their accent tells from another: "é" and "e", "dá" and "da". */
-export const ACCENT_MATTERS = "é dá à às ó ô tê pôr nós pô pó pá sô";
+export const ACCENT_MATTERS = "é dá à às ó ô tê pôr nós pô pó pá sô lã";
 
 export const NOT_PLURAL = "gás mês simples atrás através inox lápis ônibus grátis pós após mais";

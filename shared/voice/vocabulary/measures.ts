@@ -32,6 +32,9 @@ export const MEASURING_UNITS: readonly Unit[] = ["m", "m²", "m³", "kg", "L", "
 /** Units that are also the thing sold, and stay in its description: "8 pontos de tomada". */
 export const NAMING_UNITS: readonly Unit[] = ["ponto", "kit"];
 
+/** Units whose word may be all that a line says: "duas diárias a 200". */
+export const SELF_NAMING_UNITS: readonly Unit[] = [...NAMING_UNITS, "lata", "diária", "h"];
+
 /** Units that hold goods. */
 export const PACKAGING_UNITS: readonly Unit[] = [
   "kg",
@@ -72,11 +75,19 @@ export const SIZE_UNITS: Record<string, string> = {
   mililitro: "ml",
 };
 
-/** The same, printed as they were said. */
+/** Nouns that give a size when they agree with the number: "sofá 3 lugares". */
+export const SIZE_NOUNS = `
+  grau furo canal lugar demão mão boca via posição polo pino fase marcha válvula dente pá tonelada
+  libra micra fio tempo cilindrada velocidade estágio zona circuito`;
+
+/** Words that give a size, and are printed as they were said. */
 export const SIZE_WORDS = `
-  " ° grau hp cv kva kw kwp ah tb gb tera giga mega mp uf microfarad furo canal lugar demão mão boca
-  via posição polo pino fase marcha válvula dente pá tonelada libra micra fio tempo cilindrada cc
-  lúmen lumens velocidade estágio zona circuito d`;
+  " ° d hp cv kva kw kwp ah tb gb tera giga mega mp uf microfarad cc lúmen lumens ${SIZE_NOUNS}`;
+
+/** Engines of cars, in litres, and of motorcycles, in cc. */
+export const ENGINES = [
+  1, 1.3, 1.4, 1.5, 1.6, 1.8, 2, 2.4, 2.8, 3, 100, 110, 125, 150, 160, 250, 300,
+];
 
 /** Parts that size a thing after "de" or its name ("guarda-roupa de 6 portas"), or count alone. */
 export const SIZE_PARTS =

@@ -33,6 +33,7 @@ export const FREE = [
   "por conta da casa",
   "sem custo|cobrar|cobrança",
   "na faixa",
+  "custo zero",
   "não|nem vou? te|lhe? cobro|cobrar|cobrei nada?",
   "não paga|custa nada",
 ];
@@ -47,6 +48,7 @@ export const PRICE_TO_COME = [
   "a combinar|confirmar|definir|cotar|orçar|ver|consultar|verificar",
   "sem preço|valor",
   "sob consulta",
+  "depende do|da|de",
   "preço|preços|valor|valores eu? te? passo|vejo|mando|falo|confirmo|dou",
   "depois eu? te? passo|vejo|mando|coloco|ponho|boto o|os? preço|preços|valor|valores",
   "eu? vejo|coloco|ponho|passo o? preço|valor? depois",
@@ -68,48 +70,72 @@ export const CORRECTIONS = [
   "me enganei|confundi",
   "falei|tá|digitei|escrevi errado",
   "muda|mude|altera|altere|aumenta|abaixa|baixa|diminui|atualiza|ajusta",
+  "troca|trocar|mudar|alterar o|a preço|valor|quantidade",
   "pode mudar|alterar|corrigir|aumentar|baixar",
 ];
 
 export const REMOVALS = [
   "tira|tire|retira|remove|remova|cancela|cancele|esquece|esqueça|apaga|exclui|risca|desconsidera",
   "pode|vamos|melhor tirar|cancelar|esquecer|apagar|excluir|remover|riscar|cortar",
-  "não vai|precisa|quer ter|querer? mais",
+
   "deixa pra|para lá",
-  "desistiu do|da|de",
 ];
+
+/** These remove a line only when they name one: "a limpeza não precisa". */
+export const REFUSALS = [
+  "não precisa|quer mais?",
+  "não vai ter|querer|precisar|fazer mais?",
+  "não vai mais",
+  "desistiu",
+];
+
+/** Each is followed by a number that is no price. */
+export const DOCUMENTS = {
+  notes: ["cpf|cnpj|cep|rg|chassi|renavam", "placa final"],
+  payment: ["chave pix"],
+};
+
+export const EMPTY_PHRASES = ["item #", "em primeiro|segundo|terceiro lugar"];
 
 /** Ways of pointing at the line just said. */
 export const LAST_LINE = "último última anterior";
 
+const DISCOUNT = "desconto|descontinho|abatimento";
+const TAKE_OFF = "tira|tiro|tirar|abate|abato|abater|desconta|descontar|descontando|menos";
+const CLOSE = "fecho|fecha|fechar|fechamos|fechei|fechado|fechando|fechou";
+const OFFER = "faço|faz|fazer|fiz|deixo|deixa|deixar";
+
 export const DISCOUNTS = {
-  percent: [
-    "desconto|descontinho|abatimento é|fica? de? uns? %",
-    "% de? desconto|descontinho|abatimento|off",
-    "tira|tiro|tirar|abate|abato|desconta|desconto|menos|dou uns? %",
-  ],
+  percent: [`um? ${DISCOUNT} ... %`, `% de? ${DISCOUNT}|off`, `${TAKE_OFF}|dou uns? %`],
   amount: [
-    "desconto|descontinho|abatimento é|fica? de? uns? $",
-    "$ de desconto|descontinho|abatimento",
-    "tira|tiro|abate|abato|abater|desconta|descontar|descontando|menos aí? uns? $",
-    "tira|tiro|abate|abato|desconta aí? uns? $ de desconto",
+    `um? ${DISCOUNT} ... $`,
+    `$ de ${DISCOUNT}`,
+    `${TAKE_OFF} aí? uns|os|mais? $`,
+    `${TAKE_OFF} aí? uns? $ de desconto`,
   ],
   closeAt: [
-    "fecho|fecha|fechar|fechamos|fechei|fechado|fechando|fechou aí? tudo? por|em|a? $",
-    "faço|faz|fazer|deixo|deixa|deixar|fica|sai tudo por|em|a $",
+    `${CLOSE} tudo? a? $`,
+    `${CLOSE} ... por|em $`,
+    `${CLOSE} os|as # por|em $`,
+    `${OFFER}|fica|sai tudo por|em|a $`,
     "tudo eu? faço|deixo|fecho|sai|fica por|em $",
     "morre|morrer|mata|mato tudo? em|por|nos $",
     "pacote|combo fechado|completo? eu? sai|fica|faço por|em? $",
     "arredondo|arredonda|arredondar|arredondando|arredondei tudo? pra|para|em|por $",
     `com o? desconto ${COSTS}|vai? tudo? por|em|pra? $`,
+    `valor|preço|total final ${COSTS}? de? $`,
+    "fica|ficou $ redondo|fechado",
   ],
 };
 
 /** A last word on the price, which is a line's own price if that line has none yet. */
 export const OFFERS = [
-  "faço|faz|fazer|deixo|deixa|deixar por|em $",
+  `${OFFER} ... por|em $`,
+  `${OFFER} os|as # por|em $`,
   "faço|deixo $",
-  "sai|fica por $",
+  "sai|fica|tudo por $",
+  "os|as # juntos|juntas ... $",
+  "cobro|cobrar só|apenas $",
 ];
 
 export const SUMS = [
@@ -129,9 +155,12 @@ export const BARE_SUMS = ["dá|deu|dando|dar|daria|ficaria|sairia|= uns? $"];
 export const VALIDITY = [
   "validade do|da? orçamento|proposta? é? de|por|até?",
   "proposta|preço|valor|preços|valores? é? válido|válida|válidos|vale|valem|valendo por|até|pra|para|de?",
+  "preço|valor bom|garantido por|até",
   "seguro|mantenho|garanto esse|o|este|os? preço|valor|orçamento|preços por|até",
   "esse|o|este|os? preço|valor|orçamento|preços eu? seguro|mantenho|garanto por|até",
 ];
+
+export const VALIDITY_AFTER = ["# dias|dia|semana|semanas|mês|meses de validade"];
 
 export const DAYS_IN: Record<number, string> = {
   1: "dia dias d",

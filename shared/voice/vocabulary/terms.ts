@@ -3,7 +3,8 @@
 
 const SHARE = "entrada|sinal|adiantamento";
 const WHEN = "adiantado|adiantados|antecipado|antes|agora|depois|hoje";
-const STAGE = "entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|assinatura";
+const STAGE =
+  "entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|assinatura|pedido|montagem|instalação|retirada|fechamento";
 const METHOD = "pix|cartão|dinheiro|boleto|débito|crédito|cheque";
 const PERIOD = "dia|dias|d|semana|semanas|mês|meses|ano|anos";
 const WEEKDAY = "segunda|terça|quarta|quinta|sexta|sábado|domingo";
@@ -30,8 +31,13 @@ export const TERM_PHRASES = {
     `${SHARE} de? %`,
     "%",
     "me? paga|adianta $",
+    "ele|ela|cliente já? vai? me? dá|dar|deu|pagar|pagou|adiantar|adiantou $",
     "# / # / #",
-    "# # e? # dias",
+    "# e|/ # dias",
+    "28|30|trinta /|e? 45|56|60|sessenta /|e? 84|90|noventa? dias?",
+    "em até? # de $",
+    "entrada|sinal e? mais|+ #",
+
     "por etapa|semana|quinzena|medição",
     "todo dia #",
   ],
@@ -44,7 +50,7 @@ export const TERM_PHRASES = {
     "prazo|começo|começa|começar|inicio|iniciar|termino|terminar|entrego|demora|agendado|agendar|marcado|previsão",
     `# ${PERIOD} úteis? de prazo`,
     `prazo de? entrega|execução? é? de? # ${PERIOD}`,
-    `entrega|faço|leva|pronto|pronta em? até? uns|umas? # ${PERIOD}|horas`,
+    `entrega|faço|leva|demora|dura|pronto|pronta em? até? uns|umas? # ${PERIOD}|horas`,
     "fica|tá|está pronto|pronta",
   ],
   notes: [
@@ -63,10 +69,12 @@ export const TERM_PHRASES = {
   time: [
     `# ${PERIOD} úteis|corridos?`,
     `# a|ou # ${PERIOD}`,
+    `# ${PERIOD} de serviço|trabalho|obra`,
     "# sábados|domingos|noites|manhãs|tardes|finais|fins",
     `${WEEKDAY} feira?`,
     "segunda-feira|terça-feira|quarta-feira|quinta-feira|sexta-feira",
     "amanhã|hoje|feriado",
+    "# vez|vezes|x por|na|ao|no semana|mês|dia",
     "dia # / #",
     "dia #",
     "às|das # h|horas?",
@@ -76,7 +84,8 @@ export const TERM_PHRASES = {
     "semana|mês que vem",
     "próxima|próximo|essa|nessa|esta semana|mês",
     "fim|final de|do semana|mês",
-    `na|no ${STAGE}|hora|dia`,
+    "na|no entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|hora|dia",
+    "umas|das|de # horas",
   ],
 };
 

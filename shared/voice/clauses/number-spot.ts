@@ -1,0 +1,74 @@
+import type { Numeral } from "../numbers/cardinals";
+import { unitAt } from "../numbers/units";
+import { keySet, spreadWords } from "../tokens/keys";
+import { following, PAUSE, type Token, tokenAt } from "../tokens/token";
+import { ENGINES, SIZE_UNITS, SIZE_WORDS, type Unit, USUAL_SIZES } from "../vocabulary/measures";
+import { type Scene, seamAt } from "./scene";
+import type { Seam } from "./seams";
+
+/** One reading of a number, with the words around it that tell a price from a count or a size. */
+export interface NumberSpot extends Numeral {
+  from: number;
+  seam: Seam;
+  before: Token;
+  first: Token;
+  last: Token;
+  next: Token;
+  whole: boolean;
+  /** The unit of a quote that follows it. */
+  unit: Unit | undefined;
+  /** How to print the word after it, if that makes it a size. */
+  sizeUnit: string | undefined;
+  /** The thing just named comes in this size. */
+  usual: boolean;
+}
+
+const sizeUnits = spreadWords(SIZE_UNITS);
+const sizeWords = keySet(SIZE_WORDS);
+const usualSizes = spreadWords(USUAL_SIZES);
+
+/** How far back a thing's name may be from its size: "disjuntor bipolar de 25". */
+export const NAME_REACH = 4;
+
+const isYear = (value: number) => value >= 1_960 && value <= 2_040;
+
+function sizeUnitOf(word: Token): string | undefined {
+  if (word.text === "A" || (word.key === "a" && word.glued)) return "A";
+  if (word.text === "ah" && !word.glued) return undefined;
+  return sizeUnits.get(word.singular) ?? (sizeWords.has(word.singular) ? word.text : undefined);
+}
+
+export function isUsualSize(tokens: readonly Token[], from: number, value: number): boolean {
+  for (let at = from - 1; at >= from - NAME_REACH; at--) {
+    const token = tokenAt(tokens, at);
+    if (tokenAt(tokens, at + 1).pause > PAUSE.comma) break;
+    // The year may come after the engine: "Gol 1.0 2014".
+    if (token.wordClass === "number" && !isYear(value)) break;
+    if (token.wordClass === "vehicle") return isYear(value) || ENGINES.includes(value);
+    if (usualSizes.get(token.singular)?.includes(value)) return true;
+  }
+  return false;
+}
+
+export function spotOf(scene: Scene, from: number, { value, to, cost }: Numeral): NumberSpot {
+  const { tokens } = scene;
+  const next = following(tokens, to);
+  return {
+    value,
+    to,
+    cost,
+    from,
+    seam: seamAt(scene, from),
+    before: tokenAt(tokens, from - 1),
+    first: tokenAt(tokens, from),
+    last: tokenAt(tokens, to - 1),
+    next,
+    whole: Number.isInteger(value),
+    unit: next.key ? unitAt(tokens, to) : undefined,
+    sizeUnit: sizeUnitOf(next),
+    usual: isUsualSize(tokens, from, value),
+  };
+}
+
+/** "Um" and "uma" are articles as often as they are numbers. */
+export const isArticle = ({ value, first }: NumberSpot): boolean => value === 1 && !first.digits;

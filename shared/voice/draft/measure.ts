@@ -1,0 +1,66 @@
+import type { Statement } from "../clauses/clauses";
+import type { Quantity } from "../clauses/piece";
+import { printNumber } from "../numbers/numerals";
+import { isAction, type Token } from "../tokens/token";
+import { SOLD_BY_AREA, SOLD_BY_VOLUME } from "../vocabulary/markers";
+import { MEASURING_UNITS, PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
+import { isQuantity, printedAs } from "./wording";
+
+/** "Duas grades de 2 por 1 a 300 o metro quadrado" is 4 m²: the size was a measure after all. */
+function sizeAsQuantity(statement: Statement, priced: Unit): Statement {
+  const { quantity, wording } = statement;
+  for (const piece of [...wording].reverse()) {
+    const measure = piece.meaning.type === "size" ? piece.meaning.measure : undefined;
+    if (!measure || (measure.unit !== priced && !(measure.unit === "m²" && priced === "m")))
+      continue;
+    const meaning: Quantity = {
+      type: "quantity",
+      unit: measure.unit,
+      value: measure.value * (quantity?.value ?? 1),
+    };
+    return {
+      ...statement,
+      quantity: meaning,
+      wording: wording.map((other) => (other === piece ? { ...piece, meaning } : other)),
+    };
+  }
+  return statement;
+}
+
+/** "Fio, 100 metros, 250 o rolo" is one roll: the measure was its size. */
+function quantityAsSize(statement: Statement, { value, unit }: Quantity): Statement {
+  const wording = statement.wording.filter((piece) => !isQuantity(piece));
+  const last = wording[wording.length - 1];
+  const size = last && printedAs({ ...last, from: last.to }, `${printNumber(value)} ${unit}`);
+  return { ...statement, quantity: undefined, wording: size ? [...wording, size] : wording };
+}
+
+/** Puts the quantity in the unit that the price is for. */
+export function inPricedUnit(statement: Statement): Statement {
+  const { quantity, basis, price } = statement;
+  if (basis?.per && price && quantity) {
+    const cents = Math.round((price.cents * quantity.value) / basis.per);
+    return { ...statement, price: { ...price, cents }, basis: { type: "basis", basis: "total" } };
+  }
+  const priced = basis?.unit;
+  if (!priced) return statement;
+  if (priced === "milheiro" && quantity && !quantity.unit && quantity.value >= 100) {
+    return { ...statement, quantity: { ...quantity, value: quantity.value / 1_000 } };
+  }
+  if (!quantity?.unit) return sizeAsQuantity(statement, priced);
+  const isPackaged = PACKAGING_UNITS.includes(priced) && !MEASURING_UNITS.includes(priced);
+  return isPackaged && MEASURING_UNITS.includes(quantity.unit)
+    ? quantityAsSize(statement, quantity)
+    : statement;
+}
+
+/** Which metres were meant is told by the price ("a 20 o metro quadrado") or by the thing. */
+export function unitOf({ quantity, basis }: Statement, words: readonly Token[]): Unit | undefined {
+  const priced = basis?.unit === "un" ? undefined : basis?.unit;
+  const said = quantity?.unit ?? priced;
+  if (said !== "m") return said;
+  if (priced === "m²" || priced === "m³") return priced;
+  const thing =
+    words.find((word) => !isAction(word) || SOLD_BY_AREA.has(word.singular))?.singular ?? "";
+  return SOLD_BY_VOLUME.has(thing) ? "m³" : SOLD_BY_AREA.has(thing) ? "m²" : "m";
+}

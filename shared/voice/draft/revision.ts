@@ -1,0 +1,43 @@
+import { sizesClash } from "../knowledge/terms";
+import { type Entry, isUnpriced, type Naming } from "./entry";
+
+const distance = (a: number, b: number) => Math.abs(Math.log((a + 0.01) / (b + 0.01)));
+
+/** "Não, quatro" may mean the count or the price: it replaces the one that it is nearer to. */
+export function withBareNumberPlaced(said: Entry, target: Entry): Entry {
+  const isBare =
+    !said.basis && !said.unit && !said.marked && (said.quantity === undefined) !== isUnpriced(said);
+  if (!isBare || target.quantity === undefined) return said;
+  const value = said.quantity ?? (said.cents ?? 0) / 100;
+  const isCount =
+    target.cents === undefined
+      ? said.quantity !== undefined ||
+        (said.words.length === 0 && distance(value, target.quantity) < 1)
+      : distance(value, target.quantity) < distance(value, target.cents / 100);
+  return isCount ? { ...said, quantity: value, cents: undefined } : said;
+}
+
+export function rename(target: Entry, { description, terms, words, kind }: Naming): void {
+  Object.assign(target, { description, terms, words, kind });
+}
+
+/** Words this close to a line are part of its span. */
+const NEARBY = 4;
+
+/** Changes what was said, and nothing else. */
+export function revise(target: Entry, said: Entry): void {
+  const resized = said.words.length > 0 && sizesClash(said.terms, target.terms);
+  if (resized || !target.description) rename(target, said);
+  // A total that was for three may or may not be meant for four.
+  if (said.quantity !== undefined && isUnpriced(said) && target.basis === "total")
+    target.basis = undefined;
+  if (said.unit && !(said.unit === "m" && /^m[²³]$/.test(target.unit ?? "")))
+    target.unit = said.unit;
+  target.quantity = said.quantity ?? target.quantity;
+  target.cents = said.cents ?? target.cents;
+  target.basis = said.basis ?? target.basis;
+  target.priceToCome ||= said.priceToCome;
+
+  if (target.to === 0) target.from = said.from;
+  if (target.to === 0 || said.from - target.to < NEARBY) target.to = said.to;
+}

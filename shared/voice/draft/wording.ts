@@ -1,0 +1,15 @@
+import type { Piece } from "../clauses/piece";
+import type { Scene } from "../clauses/scene";
+import { type Token, tokenAt } from "../tokens/token";
+
+export const isQuantity = ({ meaning }: Piece): boolean => meaning.type === "quantity";
+
+/** The words among some pieces, leaving out sizes and quantities. */
+export const wordsIn = ({ tokens }: Scene, pieces: readonly Piece[]): Token[] =>
+  pieces.filter(({ meaning }) => meaning.type === "word").map(({ from }) => tokenAt(tokens, from));
+
+/** A piece that is to be printed in the description as this text. */
+export const printedAs = (piece: Piece, text: string): Piece => ({
+  ...piece,
+  meaning: { type: "size", text },
+});

@@ -1,0 +1,66 @@
+import { keySet } from "../tokens/keys";
+
+// Small closed sets of words that the scoring rules ask about.
+
+/** A clause that starts with one of these explains the last, and is no line. */
+export const SUBORDINATORS = keySet("que porque se quando");
+/** Where prose is likely to turn to another subject. */
+export const CLAUSE_OPENERS = keySet("ele ela se mas");
+export const CONDITIONS = keySet("se caso quiser for tiver");
+export const PURPOSE = keySet("pra para");
+export const IN_RETURN_FOR = keySet("pra para pelo pela pelos pelas");
+export const APPLIES_TO = keySet("na no nas nos sobre");
+export const OF = keySet("de do da");
+export const INDEFINITE = keySet("um uma");
+export const PLURAL_ARTICLES = keySet("as os pelas pelos");
+export const LINE_HEADINGS = keySet("serviço material");
+
+/** "São quatro" gives a count where "é quatro" gives a price. */
+export const COUNT_LEADS = keySet("são eram serão seriam foram vão quantidade");
+/** Days after one of these are a stretch of time, not days of work. */
+export const TIME_LEADS = keySet("faz há em uns até");
+/** A date after one of these says when a payment falls due. */
+export const DUE_LEADS = keySet("quando que metade resto restante");
+/** Prices are never said in the feminine, nor as an article. */
+export const NOT_A_PRICE = keySet("um uma duas meio meia");
+
+export const PER = keySet("por cada / para pelo pela");
+export const TIMES = keySet("por x");
+export const SMALLER_UNITS = keySet("centímetro cm minuto min");
+export const SMALL_LENGTHS = keySet("cm centímetro mm milímetro");
+export const DIRECTIONS = keySet("largura altura comprimento fundo profundidade frente largo alto");
+export const TYRE_MARKS = keySet("/ barra por r aro");
+export const HOURS = keySet("h hora hr hs hrs");
+export const KINDS_OF_DAY = keySet("úteis corridos");
+
+/** After these, "material" is a line of its own and not the keyword. */
+export const MATERIAL_ADJECTIVES = keySet(`
+  elétrico elétrica hidráulico hidráulica diverso diversa necessário completo completa todo toda novo
+  nova usado usada original básico extra geral`);
+
+/** Verbs that name a type of thing: "spot de embutir". */
+export const TYPE_VERBS = keySet("embutir sobrepor correr enrolar abrir lavar passar bater jantar");
+/** With no price, these are reminders rather than work. */
+export const ERRANDS = keySet("levar desligar ligar deixar subir passar");
+export const WANTS = keySet("quer pediu precisa");
+export const NEEDS = keySet("precisa preciso precisam favor");
+
+/** Things that are built or painted on site, never handed over a counter. */
+export const BUILT_THINGS = keySet(`
+  parede teto muro piso forro telhado laje rampa base alicerce escada pilar churrasqueira lareira`);
+/** Supplies that, by the metre, stand for the work of applying them. */
+export const APPLIED_SUPPLIES = keySet("gesso massa drywall");
+/** After a service, one of these alone is more of the same service. */
+export const WORKED_ON = keySet(
+  "porta janela grade portão cadeira poltrona tapete colchão sofá cortina",
+);
+
+/** "Três metros de areia" are cubic, and "vinte metros de reboco" square. */
+export const SOLD_BY_VOLUME = keySet("areia brita pedra pedrisco concreto saibro cascalho terra");
+export const SOLD_BY_AREA = keySet(`
+  reboco contrapiso chapisco emboço piso porcelanato cerâmica azulejo revestimento forro grafiato
+  textura alvenaria laje carpete`);
+
+export const ACRONYMS = keySet(`
+  led pvc ppr mdf mdp dvr nvr hd ssd tv dr idr dps tbi npk cftv abs gnv usb hdmi rj45 ip tb gb hp cv
+  acm cpvc`);
