@@ -1,5 +1,5 @@
 import { html } from "../html";
-import type { Block } from "../pagination";
+import { FONT_SIZE, linesOf, type Block } from "../pagination";
 import type { Field } from "../quote-view";
 
 interface Total {
@@ -10,7 +10,10 @@ interface Total {
 }
 
 const BAR_HEIGHT = 82;
-const ADJUSTMENT_HEIGHT = 21;
+/** Of an adjustment, and of a further line of words. */
+const ROW_HEIGHT = 21;
+/** About what the layouts leave for the words. */
+const WORDS_WIDTH = 330;
 
 const adjustment = ({ label, text }: Field) =>
   html`<div class="row adjustment">
@@ -20,7 +23,9 @@ const adjustment = ({ label, text }: Field) =>
 
 export function totalBlock({ label, amount, inWords, adjustments = [] }: Total): Block {
   return {
-    height: BAR_HEIGHT + ADJUSTMENT_HEIGHT * adjustments.length,
+    height:
+      BAR_HEIGHT +
+      ROW_HEIGHT * (adjustments.length + linesOf(inWords, WORDS_WIDTH, FONT_SIZE.usual) - 1),
     gaps: 3,
     content: html`<div class="totals">
       ${adjustments.map(adjustment)}

@@ -48,9 +48,9 @@ export const bold: Layout = {
       word-spacing: 0.06em;
     }
     header {
-      --inset: 20px;
+      --inset: 14px;
       overflow: hidden;
-      margin: 0 -20px var(--air);
+      margin: 0 -14px var(--air);
       border-radius: 10px;
     }
     .bleeds header {
@@ -173,12 +173,14 @@ export const bold: Layout = {
     .total {
       align-items: stretch;
       gap: 0;
-      border-radius: 10px 12px 12px 10px;
-      background: var(--deep);
     }
     .total-caption {
+      /* The halves overlap by a pixel, or a viewer may show a seam between them. */
+      margin-right: -1px;
       padding: 12px 14px;
+      border-radius: 10px 0 0 10px;
       color: #fff;
+      background: var(--deep);
     }
     .total .label {
       color: var(--rule);
