@@ -10,7 +10,6 @@ const scheduler = fakeExpoModule("ExpoBackgroundTask", {
   registerTaskAsync: jest.fn(),
 });
 jest.mock("./crash-reports", () => ({ reportError: jest.fn() }));
-jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: () => false }));
 
 const { BackgroundTaskResult } = jest.requireActual("expo-background-task");
 const { defineBackgroundSync, scheduleBackgroundSync } = jest.requireActual("./background");
