@@ -1,6 +1,6 @@
 import { indexKnowledge } from "./knowledge";
 import { parseDictation } from "./parse";
-import type { OpenLine, PriceListEntry } from "./types";
+import type { Doubt, Refusal, OpenLine, PriceListEntry } from "./types";
 
 export interface PlainRequest {
   transcript: string;
@@ -9,7 +9,26 @@ export interface PlainRequest {
 }
 
 /** A draft with no spans and no ids, as the command line prints it and the corpus labels it. */
-export function plainDraftOf({ transcript, clients = [], catalog = [] }: PlainRequest) {
+export interface PlainDraft {
+  client: string | null;
+  phone: string | null;
+  address: string | null;
+  items: OpenLine[];
+  discount: number;
+  validityDays: number | null;
+  paymentTerms: string;
+  schedule: string;
+  warranty: string;
+  /** The notes, and then the leftovers. */
+  notes: string;
+  doubts: Doubt[];
+}
+
+export function plainDraftOf({
+  transcript,
+  clients = [],
+  catalog = [],
+}: PlainRequest): PlainDraft | Refusal {
   const knowledge = indexKnowledge({
     clients: clients.map((name, at) => ({ id: String(at), name })),
     catalog: catalog.map((entry, at) => ({ id: String(at), ...entry })),

@@ -13,6 +13,7 @@ import {
   tokenAt,
 } from "../tokens/token";
 import { IN_RETURN_FOR, LINE_HEADINGS, PURPOSE, SUBORDINATORS } from "../vocabulary/markers";
+import { PACKAGING_UNITS } from "../vocabulary/measures";
 import type { Meaning, Piece } from "./piece";
 import { type Scene, seamAt } from "./scene";
 import type { Seam } from "./seams";
@@ -150,8 +151,13 @@ const LOOSE_WORD: Rule<Boundary>[] = [
 /** A count goes with the noun after it, which is this line's only if the work takes it. */
 const countsNext = ({ meaning, next }: Boundary) =>
   meaning.type === "quantity" && (meaning.unit ? next.key === "de" : isContent(next));
+const isGoods = ({ meaning }: Boundary) =>
+  meaning.type === "quantity" && !!meaning.unit && PACKAGING_UNITS.includes(meaning.unit);
 const isObject = (b: Boundary) =>
-  (isAction(b.previous) || (b.preposition !== "" && !b.link)) && b.pause === PAUSE.none && !b.lead;
+  ((isAction(b.previous) && !(isGoods(b) && b.previous.wordClass === "work")) ||
+    (b.preposition !== "" && b.preposition !== "com" && !b.link)) &&
+  b.pause === PAUSE.none &&
+  !b.lead;
 
 const NUMBER_AFTER_LINK: Rule<Boundary>[] = [
   [0, (b) => b.meaning.type === "priceToCome"],

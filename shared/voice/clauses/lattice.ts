@@ -1,66 +1,20 @@
-import { isFirstName } from "../contact/proper-names";
-import { unitOf } from "../numbers/units";
-import type { WordClass } from "../tokens/lexicon";
-import { following, isAction, isContent, isGlue, tokenAt } from "../tokens/token";
-import { MEASURING_UNITS } from "../vocabulary/measures";
+import { following, isContent, tokenAt } from "../tokens/token";
 import { basesAt } from "./basis-pieces";
 import { afterCorrection } from "../tokens/corrections";
 import { dimensionsAt } from "./dimension-pieces";
 import { type NumberSpot, spotOf } from "./number-spot";
 import { phrasePiecesAt } from "./phrase-pieces";
-import { type Piece, pieceOf } from "./piece";
+import { type Piece, prose, skip } from "./piece";
 import { pricesAt } from "./price-pieces";
 import { quantitiesOf } from "./quantity-pieces";
 import type { Scene } from "./scene";
 import { sizesOf } from "./size-pieces";
+import { wordAt } from "./word-pieces";
 
-type Fit = readonly [inLine: number, inProse: number];
-
-/** How a word scores inside a description, and inside prose. */
-const WORD_FIT: Partial<Record<WordClass, Fit>> = {
-  verb: [0.3, -0.5],
-  work: [0.4, -0.8],
-  labour: [0.5, -1.2],
-  supply: [0.4, -0.6],
-  fixture: [0.3, -0.5],
-  vehicle: [0, 0.3],
-  term: [-1, 0.2],
-};
-const OTHER_WORD_FIT: Fit = [0, -0.3];
-const STRAY_UNIT_FIT: Fit = [-2, -0.3];
-const PERSON_FIT: Fit = [-1.5, 0.3];
-const IN_PROSE = { talk: 0.3, usualSize: 0, article: -0.3, number: -2.5, money: -2 };
+const IN_PROSE = { usualSize: 0, article: -0.3, number: -2.5, money: -2 };
 /** A second "um" in a line is only an article: "fazer um reparo com uma chapa". */
 const SPARE_ARTICLE = -2;
 const SLIP = 1;
-
-const skip = (from: number, to: number, score = 0) => pieceOf(from, to, score, { type: "skip" });
-const prose = (from: number, to: number, score: number, stray = false) =>
-  pieceOf(from, to, score, { type: "prose", stray });
-
-function wordAt(scene: Scene, from: number): Piece[] {
-  const token = tokenAt(scene.tokens, from);
-  const to = from + 1;
-  if (isGlue(token)) return [skip(from, to)];
-  if (token.wordClass === "talk") return [prose(from, to, IN_PROSE.talk)];
-  if (token.key === "duzia")
-    return [
-      pieceOf(from, to, 0, { type: "quantity", value: 12 }),
-      prose(from, to, IN_PROSE.number),
-    ];
-
-  const unit = unitOf(token);
-  const isStrayUnit = unit !== undefined && MEASURING_UNITS.includes(unit);
-  const isPerson = token.capitalised && token.wordClass === "unknown" && isFirstName(token);
-  const [inLine, inProse] = isStrayUnit
-    ? STRAY_UNIT_FIT
-    : isPerson
-      ? PERSON_FIT
-      : (WORD_FIT[token.wordClass] ?? OTHER_WORD_FIT);
-  const mention = scene.mentions[from];
-  const listed = mention === "starts" || (mention === "known" && !isAction(token));
-  return [pieceOf(from, to, inLine, { type: "word", listed }), prose(from, to, inProse)];
-}
 
 /** The number as no part of any line. */
 function passedOver(scene: Scene, { from, to, value, first, usual, whole }: NumberSpot): Piece[] {

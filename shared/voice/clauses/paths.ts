@@ -19,7 +19,7 @@ export interface Path {
   rival: Path | undefined;
 }
 
-export const RIVAL_MARGIN = 0.75;
+export const RIVAL_MARGIN = 1.1;
 const MOST_RIVALS = 3;
 
 function checksumOf({ meaning }: Piece): number {

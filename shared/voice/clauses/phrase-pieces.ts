@@ -1,6 +1,6 @@
 import { phraseBook, phrasesAt } from "../tokens/patterns";
 import { following, isGlue, PAUSE, tokenAt } from "../tokens/token";
-import { DUE_LEADS, MATERIAL_ADJECTIVES } from "../vocabulary/markers";
+import { DUE_LEADS, MATERIAL_ADJECTIVES, NEGATED } from "../vocabulary/markers";
 import * as phrases from "../vocabulary/phrases";
 import { TERM_PHRASES, type Topic } from "../vocabulary/terms";
 import { DEAL_READERS } from "./deal-pieces";
@@ -16,6 +16,7 @@ const WEIGHT = {
   term: 1.7,
   time: 1,
   document: 6,
+  denial: -0.5,
 };
 
 const plain =
@@ -69,6 +70,12 @@ const document =
     return scored({ ...match, to }, WEIGHT.document, { type: "term", topic });
   };
 
+/** "Não, são quatro" corrects; "não pode molhar" only says no. */
+const denial: Reader = (match, { tokens }) =>
+  NEGATED.has(following(tokens, match.to).key)
+    ? undefined
+    : scored(match, WEIGHT.denial, { type: "cue", intent: "correct", certain: false });
+
 const readersFor = <Name extends string>(
   table: Record<Name, string[]>,
   reader: (name: Name) => Reader,
@@ -85,7 +92,7 @@ const book = phraseBook<Reader>([
   [phrases.FREE, plain(3, { type: "free" })],
   [phrases.PRICE_TO_COME, plain(2, { type: "priceToCome" })],
   [phrases.CORRECTIONS, plain(2, { type: "cue", intent: "correct", certain: true })],
-  [["não"], plain(-0.5, { type: "cue", intent: "correct", certain: false })],
+  [["não"], denial],
   [phrases.REMOVALS, plain(1, { type: "cue", intent: "remove", certain: true })],
   [phrases.REFUSALS, plain(1.5, { type: "cue", intent: "remove", certain: false })],
 ]);

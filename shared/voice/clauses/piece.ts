@@ -86,3 +86,9 @@ export const pieceOf = (from: number, to: number, score: number, meaning: Meanin
   score,
   meaning,
 });
+
+export const skip = (from: number, to: number, score = 0): Piece =>
+  pieceOf(from, to, score, { type: "skip" });
+
+export const prose = (from: number, to: number, score: number, stray = false): Piece =>
+  pieceOf(from, to, score, { type: "prose", stray });

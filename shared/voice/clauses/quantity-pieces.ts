@@ -1,5 +1,5 @@
 import { andAHalf } from "../numbers/numerals";
-import { collectiveOf, unitAt } from "../numbers/units";
+import { collectiveOf, unitAt, unitOf } from "../numbers/units";
 import { firstOf, otherwise, type Rule, sumOf } from "../rules";
 import { keySet } from "../tokens/keys";
 import { following, isAction, isContent, isPlural } from "../tokens/token";
@@ -19,18 +19,39 @@ const WEIGHT = {
   halfOfAnother: -2,
   smallerUnit: 0.5,
   counter: 0.2,
+  echo: 1.5,
 };
 
 /** Days and months are more often a deadline or a warranty. */
 const isPeriod = (n: NumberSpot) => n.next.singular === "dia" || n.unit === "mês";
 
+/** Large counts are round: "cento e vinte e três latas" is a price and then three tins. */
+const isOddlyLarge = (n: NumberSpot) => n.value > 50 && n.value % 5 !== 0 && !n.last.digits;
+
 const WITH_UNIT: Rule<NumberSpot>[] = [
   [3, otherwise],
   [-2, isPeriod],
-  [-3, (n) => isPeriod(n) && TIME_LEADS.has(n.before.key)],
+  [
+    -3,
+    (n) => isPeriod(n) && (TIME_LEADS.has(n.before.key) || n.seam.previous.wordClass === "term"),
+  ],
+  [
+    1.5,
+    (n) =>
+      isPeriod(n) && (n.seam.previous.key === "mensal" || n.seam.previous.wordClass === "labour"),
+  ],
+  [
+    -3,
+    (n) =>
+      n.unit === "h" &&
+      (n.value > 12 || n.before.key === "em") &&
+      n.seam.preposition !== "" &&
+      !isAction(n.seam.previous),
+  ],
   // "Pintura 300 galão de tinta 90".
   [-2.5, (n) => n.value >= 2 && !isPlural(n.next) && n.next.key.length > 3],
   [-5, (n) => n.value > 5_000],
+  [-3, (n) => isOddlyLarge(n) && n.unit !== "m" && n.unit !== "m²" && n.unit !== "km"],
 ];
 
 /** Speech drops its plurals, so "seis cópia" is a count too. */
@@ -52,6 +73,7 @@ const BARE: Rule<NumberSpot>[] = [
 const UNLIKELY_COUNT: Rule<NumberSpot>[] = [
   [-3, (n) => !n.whole],
   [-1, (n) => n.value > 30],
+  [-2, isOddlyLarge],
   [-1, (n) => n.value > 30 && !isPlural(n.next)],
   [-1, ({ seam }) => seam.preposition === "de" && !isAction(seam.previous)],
 ];
@@ -95,6 +117,19 @@ function withUnit({ tokens, numerals }: Scene, spot: NumberSpot): Piece[] {
   return pieces;
 }
 
+const ECHO_REACH = 8;
+
+/** "40 metros de parede e 12 de teto" leaves out the unit that it has just said. */
+function echoesUnit({ tokens }: Scene, { from, to, next, seam }: NumberSpot): boolean {
+  if (next.key !== "de" || !seam.link || following(tokens, to + 1).wordClass === "labour")
+    return false;
+  const recent = tokens.slice(Math.max(0, from - ECHO_REACH), from);
+  return recent.some(
+    (token, at) =>
+      unitOf(token) && recent[at - 1]?.wordClass === "number" && recent[at + 1]?.key === "de",
+  );
+}
+
 /** "Três tomadas", "são quatro", "meia dúzia", "2x lâmpada". */
 function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
   const { value, to, next, seam } = spot;
@@ -107,7 +142,9 @@ function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
   }
   if (value === 0 || next.glued) return [];
 
-  const score = firstOf(BARE, spot) + sumOf(UNLIKELY_COUNT, spot);
+  const score = echoesUnit(scene, spot)
+    ? WEIGHT.echo
+    : firstOf(BARE, spot) + sumOf(UNLIKELY_COUNT, spot);
   const pieces = [quantity(spot, to, score, { awaitsNoun: isContent(next) })];
   // "Limpeza de piscina, quatro visitas": the noun counts the job, and is no part of its name.
   const onlyCounts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));

@@ -44,6 +44,7 @@ function continuesPerson({ speech, taken }: NameSearch, first: Token, at: number
   // With no capitals to go by, an unknown word between a name and the work is a surname.
   return (
     isUnknown &&
+    token.key.length > 2 &&
     before === first &&
     (after.pause > PAUSE.none || isAction(after) || !!taken[at + 1])
   );

@@ -84,12 +84,13 @@ export function oddsOfName(
   // "Rudimar" only ends like a verb.
   const onlySeemsCommon =
     !isListed(first) && (first.capitalised || isFirstName(first) || isSavedWord(book, first.key));
-  const common = first.wordClass !== "unknown" && !onlySeemsCommon;
+  const isSavedName = last !== undefined && inOneName(book, first.key, last.key);
+  const common = first.wordClass !== "unknown" && !onlySeemsCommon && !isSavedName;
   const name = {
     first,
     last,
     common,
-    saved: last ? inOneName(book, first.key, last.key) : !common && isSavedWord(book, first.key),
+    saved: last ? isSavedName : !common && isSavedWord(book, first.key),
     titled: from > cueFrom && titleOf(tokenAt(tokens, from - 1)) !== undefined,
     opening:
       cueFrom < OPENING_WORDS &&

@@ -7,7 +7,7 @@ import type { Range } from "../tokens/token";
 import type { OpenLine } from "../types";
 import { type Entry, isOpen } from "./entry";
 import { Ledger } from "./ledger";
-import { isWithinLimits, type PricedLine, priceLine, sumOfLines } from "./lines";
+import { isWithinLimits, type PricedLine, priceLine, sumOf, sumOfLines } from "./lines";
 import { regroup } from "./lists";
 import { whichAreLines } from "./setting";
 
@@ -23,6 +23,31 @@ export interface Composition {
   unsure: Range[];
 }
 
+/** "Massa corrida e pintura, 80 m²": work by the square metre with no area has its neighbour's. */
+function shareAreas(lines: readonly PricedLine[]): void {
+  lines.forEach((priced, at) => {
+    const { entry, line, priceFromList } = priced;
+    if (line.unit !== "m²" || line.quantity !== 1 || entry.quantity !== undefined) return;
+    if (!priceFromList && entry.basis !== "each") return;
+    const lender = [lines[at - 1], lines[at + 1]].find(
+      (other) => other?.line.unit === "m²" && other.entry.quantity,
+    );
+    if (!lender) return;
+    priced.line = { ...line, quantity: lender.line.quantity };
+    priced.alternatives = [];
+    entry.shaky = true;
+  });
+}
+
+/** In "... e limpeza de piscina, dá 810", the 810 is no price if it is what the lines add up to. */
+function unmaskSum(lines: PricedLine[], priceList: PriceList): void {
+  const last = lines[lines.length - 1];
+  if (!last?.entry.cents || lines.length < 2) return;
+  const listed = priceLine({ ...last.entry, cents: undefined }, priceList);
+  const addsUp = sumOf([...lines.slice(0, -1), listed]) === last.entry.cents;
+  if (listed.priceFromList && addsUp) lines[lines.length - 1] = listed;
+}
+
 export function compose(
   scene: Scene,
   steps: readonly Step[],
@@ -36,6 +61,8 @@ export function compose(
   const candidates = entries
     .filter(({ removed }) => !removed)
     .map((entry) => priceLine(entry, priceList));
+  shareAreas(candidates);
+  unmaskSum(candidates, priceList);
   const areLines = whichAreLines(scene, candidates, clauses.prose);
 
   const lines: PricedLine[] = [];

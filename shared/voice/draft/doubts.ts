@@ -3,6 +3,7 @@ import { PAUSE, type Range, spanOf, tokenAt } from "../tokens/token";
 import type { Doubt, LineValues } from "../types";
 import { CONDITIONS } from "../vocabulary/markers";
 import type { Composition } from "./compose";
+import { isInMetres } from "./measure";
 import { isOpen } from "./entry";
 import { isWithinLimits, type PricedLine, sumOf } from "./lines";
 
@@ -24,7 +25,11 @@ export const unclear = ({ tokens }: Scene, range: Range): Doubt => ({
   span: spanOf(tokens, range),
 });
 
-function isShaky(scene: Scene, { entry, line }: PricedLine, next?: PricedLine): boolean {
+function isShaky(
+  scene: Scene,
+  { entry, line, loose, priceFromList }: PricedLine,
+  next?: PricedLine,
+): boolean {
   // "Placa nova 420 ou recondicionada 260": the client is to choose, and both are added up.
   const isOption = tokenAt(scene.tokens, entry.from - 1).key === "ou";
   // "Três prateleiras e os suportes, 240": the price may be for both.
@@ -35,12 +40,21 @@ function isShaky(scene: Scene, { entry, line }: PricedLine, next?: PricedLine): 
     next.entry.from - entry.to < 3;
   // "A 30 o metro", and no word of how many metres.
   const lacksMeasure =
-    entry.basis === "each" && entry.quantity === undefined && /^m[²³]?$/.test(entry.unit ?? "");
+    (entry.basis === "each" || priceFromList) &&
+    line.quantity === 1 &&
+    entry.quantity === undefined &&
+    isInMetres(line.unit);
+  const otherUnit =
+    priceFromList &&
+    !!entry.unit &&
+    entry.unit !== line.unit &&
+    entry.unit !== "un" &&
+    !isInMetres(line.unit);
   // "Se precisar de massa, cobro mais 200".
   const isConditional =
     CONDITIONS.has(seamAt(scene, entry.from).previous.key) &&
     seamAt(scene, entry.from).pause < PAUSE.stop;
-  return entry.shaky || isConditional || isOption || mayShare || lacksMeasure;
+  return entry.shaky || loose || isConditional || isOption || mayShare || lacksMeasure || otherUnit;
 }
 
 /** The questions that the new lines raise by themselves. */

@@ -1,6 +1,6 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
-import type { Basis } from "../clauses/piece";
+import type { Basis, Size } from "../clauses/piece";
 import type { Scene } from "../clauses/scene";
 import { type Terms, termsOf } from "../knowledge/terms";
 import { type Range, type Token, tokenAt } from "../tokens/token";
@@ -25,6 +25,8 @@ export interface Entry extends Naming, Range {
   unit: string | undefined;
   cents: number | undefined;
   basis: Basis | undefined;
+  /** What a size in its description measures. */
+  measure?: Size["measure"];
   /** The price came with "reais" or the like. */
   marked: boolean;
   priceToCome: boolean;
@@ -62,13 +64,16 @@ export function entryOf(scene: Scene, said: Statement): Entry {
     ({ meaning }) => meaning.type === "quantity" && meaning.value > 1,
   );
   return {
-    ...named(describe(scene, statement), words, kindOf(words, unit, statement.heading)),
+    ...named(describe(scene, statement), words, kindOf(scene, statement, words, unit)),
     from,
     to,
     quantity: quantity?.value ?? basis?.count,
     unit,
     cents: price?.cents,
     basis: basis?.basis ?? price?.basis ?? (isForAll ? "total" : isRate ? "each" : undefined),
+    measure: wording
+      .flatMap(({ meaning }) => (meaning.type === "size" && meaning.measure) || [])
+      .pop(),
     marked: price?.marked ?? false,
     priceToCome: statement.priceToCome,
     announced: statement.heading?.direct ?? false,

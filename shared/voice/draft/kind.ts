@@ -1,8 +1,15 @@
 import type { ItemKind } from "../../model/item";
 import type { Statement } from "../clauses/clauses";
+import type { Scene } from "../clauses/scene";
 import { unitOf } from "../numbers/units";
 import { isAction, type Token } from "../tokens/token";
-import { APPLIED_SUPPLIES, BUILT_THINGS, TYPE_VERBS } from "../vocabulary/markers";
+import {
+  APPLIED_SUPPLIES,
+  BUILT_THINGS,
+  TYPE_VERBS,
+  WHOLE_SYSTEMS,
+  WORK_LEADS,
+} from "../vocabulary/markers";
 import { PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
 
 interface Evidence {
@@ -10,6 +17,8 @@ interface Evidence {
   words: readonly Token[];
   unit: Unit | undefined;
   heading: Statement["heading"];
+  /** The price is of a whole job, as "eu faço por" or "a fiação da casa" tells. */
+  isJob: boolean;
 }
 
 const isTime = (unit: Unit | undefined) => unit === "h" || unit === "diária";
@@ -42,6 +51,12 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
     "service",
     ({ head, unit }) => APPLIED_SUPPLIES.has(head.singular) && (unit === "m" || unit === "m²"),
   ],
+  [
+    "service",
+    ({ isJob, head, words }) =>
+      isJob &&
+      (head.wordClass !== "supply" || words.some(({ wordClass }) => wordClass === "place")),
+  ],
   ["material", ({ head }) => head.wordClass === "supply"],
   ["service", ({ unit }) => isTime(unit) || unit === "m²" || unit === "mês" || unit === "km"],
   ["service", ({ head }) => head.wordClass === "place" || BUILT_THINGS.has(head.singular)],
@@ -49,12 +64,15 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
 ];
 
 export function kindOf(
+  { tokens }: Scene,
+  { heading, from, to, quantity }: Statement,
   words: readonly Token[],
   unit: Unit | undefined,
-  heading: Statement["heading"],
 ): ItemKind {
   const [head] = words;
   if (!head) return isTime(unit) ? "labour" : unit === "ponto" ? "service" : "material";
-  const evidence = { head, words, unit, heading };
+  const saysWork = tokens.slice(from, to).some(({ key }) => WORK_LEADS.has(key));
+  const isJob = !quantity && (saysWork || WHOLE_SYSTEMS.has(head.singular));
+  const evidence = { head, words, unit, heading, isJob };
   return KINDS.find(([, holds]) => holds(evidence))?.[0] ?? "material";
 }

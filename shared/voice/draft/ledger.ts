@@ -8,6 +8,7 @@ import { OF } from "../vocabulary/markers";
 import { LAST_LINE } from "../vocabulary/phrases";
 import { inherited, withWorkOf } from "./ellipsis";
 import { type Entry, entryOf, entryOfOpenLine, isOpen, isUnpriced, named } from "./entry";
+import { isInMetres } from "./measure";
 import { linesMeant, NAMED } from "./reference";
 import { rename, revise, withBareNumberPlaced } from "./revision";
 import { isQuantity } from "./wording";
@@ -160,21 +161,36 @@ export class Ledger {
       return true;
     }
     const isSame = seam.article || linesMeant([target], said, NAMED.exactly).length > 0;
+    // "Troca de chuveiro, e o chuveiro custa 120" sells the thing as well.
+    const namesGoods = said.terms.actions.length < target.terms.actions.length && !isOpen(target);
+    const isGoods =
+      namesGoods &&
+      (said.terms.sizes.length > 0 ||
+        this.scene.tokens.slice(from, said.to).some(({ key }) => key.startsWith("cust")));
+    const defers = said.priceToCome && isUnpriced(target) && !namesGoods;
     const prices =
-      !isUnpriced(said) && (isUnpriced(target) || (isOpen(target) && isSame && !isMore));
+      defers ||
+      (!isUnpriced(said) &&
+        !isGoods &&
+        (isUnpriced(target) || (isOpen(target) && isSame && !isMore)));
     const recounts =
       isUnpriced(said) &&
       said.quantity !== undefined &&
       (isSame || (said.unit !== undefined && said.unit !== "un" && said.unit === target.unit));
     if (prices || recounts) this.amend(target, said);
-    if (recounts && !seam.article) this.unsure.push(said);
+    if ((recounts && !seam.article) || (prices && namesGoods)) this.unsure.push(said);
     return prices || recounts;
   }
 
   /** "A sala é 4 por 5, o contrapiso a 30 o metro": the room only gave the measure. */
   private borrowMeasure(said: Entry): void {
     const room = this.entries[this.entries.length - 1];
-    if (!room?.unit?.startsWith("m") || !isUnpriced(room) || room.words[0]?.wordClass !== "place")
+    if (
+      !room ||
+      !isInMetres(room.unit) ||
+      !isUnpriced(room) ||
+      room.words[0]?.wordClass !== "place"
+    )
       return;
     if (said.quantity !== undefined || said.basis !== "each") return;
     Object.assign(said, { quantity: room.quantity, unit: room.unit, from: room.from });

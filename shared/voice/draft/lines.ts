@@ -11,6 +11,8 @@ export interface PricedLine {
   entry: Entry;
   line: OpenLine;
   priceFromList: boolean;
+  /** The list's price was taken on a partial match of words. */
+  loose: boolean;
   /** Set where a price was said after a quantity with nothing to tell each from total. */
   eachOrTotal?: { each: LineValues; total: LineValues };
   alternatives: LineValues[];
@@ -70,13 +72,38 @@ function dropsThousands({ cents, marked, quantity, kind, words, basis }: Entry):
   );
 }
 
+/** "Troca de tomada 6" is six at the list's price sooner than one for R$ 6. */
+function isCountOf(
+  { unitPrice }: PriceListEntry,
+  { cents, marked, basis, quantity }: Entry,
+): boolean {
+  return (
+    !!cents &&
+    !marked &&
+    !basis &&
+    quantity === undefined &&
+    cents % 100 === 0 &&
+    cents <= 2_000 &&
+    3 * cents < unitPrice
+  );
+}
+
+/** "Uma parede de 4 por 2,5" is 10 of what the list prices by the square metre. */
+function quantityOf(
+  { quantity = 1, measure, unit, cents }: Entry,
+  listed?: PriceListEntry,
+): number {
+  const isByMeasure = measure && !unit && cents === undefined && listed?.unit === measure.unit;
+  return isByMeasure ? quantity * measure.value : quantity;
+}
+
 export function priceLine(entry: Entry, priceList: PriceList): PricedLine {
   const { cents } = entry;
-  const said = { priced: cents !== undefined, unit: entry.unit };
-  const [listed, ...others] = isOpen(entry) ? [] : findListed(priceList, entry.terms, said);
+  const match = isOpen(entry) ? undefined : findListed(priceList, entry.terms, entry);
+  const [listed, ...others] = match?.entries ?? [];
   const valuesFrom = (source: PriceListEntry | undefined): LineValues => ({
     description: source?.description ?? entry.description.slice(0, LIMITS.description),
-    quantity: toThousandths(entry.quantity ?? 1) / 1_000,
+    quantity: toThousandths(quantityOf(entry, source)) / 1_000,
     unit: source?.unit ?? entry.unit ?? "un",
     unitPrice: cents ?? (entry.priceToCome ? null : (source?.unitPrice ?? null)),
   });
@@ -86,10 +113,17 @@ export function priceLine(entry: Entry, priceList: PriceList): PricedLine {
     entry,
     line: { kind: listed?.kind ?? entry.kind, ...values },
     priceFromList,
+    loose: priceFromList && !!match?.loose,
     alternatives,
   });
 
   if (priceFromList) return settle(each, others.slice(0, MOST_ALTERNATIVES).map(valuesFrom));
+  if (listed && isCountOf(listed, entry)) {
+    return {
+      ...settle({ ...each, quantity: (cents ?? 0) / 100, unitPrice: listed.unitPrice }, [each]),
+      priceFromList: true,
+    };
+  }
   if (cents && !listed && dropsThousands(entry))
     return settle({ ...each, unitPrice: cents * 1_000 }, [each]);
   if (!cents || each.quantity === 1 || entry.basis === "each") return settle(each);

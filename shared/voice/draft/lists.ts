@@ -13,9 +13,9 @@ function startsItem(scene: Scene, piece: Piece, item: readonly Piece[]): boolean
   if (piece.meaning.type !== "word" || scene.mentions[piece.from] === "inside") return false;
   if ((!seam.link && seam.pause === PAUSE.none) || seam.preposition) return false;
   // "Lixar e pintar o portão" and "pintar sala e quarto" are one job each.
-  return isAction(token)
-    ? !isAction(seam.previous)
-    : isThing(token) && !wordsIn(scene, item).some(isAction);
+  if (isAction(token)) return !isAction(seam.previous);
+  const endsListedName = scene.mentions[(item[item.length - 1]?.to ?? 0) - 1] === "inside";
+  return isThing(token) && (endsListedName || !wordsIn(scene, item).some(isAction));
 }
 
 /** "Cimento, areia e cal". */

@@ -6,6 +6,9 @@ import { SOLD_BY_AREA, SOLD_BY_VOLUME } from "../vocabulary/markers";
 import { MEASURING_UNITS, PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
 import { isQuantity, printedAs } from "./wording";
 
+export const isInMetres = (unit: string | undefined): boolean =>
+  unit === "m" || unit === "m²" || unit === "m³";
+
 /** "Duas grades de 2 por 1 a 300 o metro quadrado" is 4 m²: the size was a measure after all. */
 function sizeAsQuantity(statement: Statement, priced: Unit): Statement {
   const { quantity, wording } = statement;

@@ -1,5 +1,6 @@
 import { sizesClash } from "../knowledge/terms";
 import { type Entry, isUnpriced, type Naming } from "./entry";
+import { isInMetres } from "./measure";
 
 const distance = (a: number, b: number) => Math.abs(Math.log((a + 0.01) / (b + 0.01)));
 
@@ -31,8 +32,7 @@ export function revise(target: Entry, said: Entry): void {
   // A total that was for three may or may not be meant for four.
   if (said.quantity !== undefined && isUnpriced(said) && target.basis === "total")
     target.basis = undefined;
-  if (said.unit && !(said.unit === "m" && /^m[²³]$/.test(target.unit ?? "")))
-    target.unit = said.unit;
+  if (said.unit && !(said.unit === "m" && isInMetres(target.unit))) target.unit = said.unit;
   target.quantity = said.quantity ?? target.quantity;
   target.cents = said.cents ?? target.cents;
   target.basis = said.basis ?? target.basis;

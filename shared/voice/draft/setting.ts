@@ -39,6 +39,43 @@ function runsIntoTalk(
   return false;
 }
 
+/** Where an unpriced candidate stands in the dictation. */
+interface Place {
+  /** Talk runs on from it: "a tinta ela compra". */
+  isSubject: boolean;
+  inTalk: boolean;
+  /** A line with a spoken price comes later, and none came before. */
+  opensQuote: boolean;
+  nothingPriced: boolean;
+}
+
+function isListedLine(scene: Scene, { entry, line }: PricedLine, place: Place): boolean {
+  const { actions, nouns, sizes } = entry.terms;
+  if (actions.length > 0) return true;
+  // "Lavadora 12 kg" says what is to be mended; it does not order the list's "limpeza de lavadora".
+  const isIntroduced =
+    sizes.length > 0 || scene.taken[entry.to] || seamAt(scene, entry.from).article;
+  if (isIntroduced && line.kind === "service" && place.opensQuote) return false;
+  return !place.isSubject && !(place.inTalk && nouns.length < 2);
+}
+
+function isUnpricedLine(scene: Scene, { entry }: PricedLine, place: Place): boolean {
+  const [head] = entry.words;
+  if (!head || place.inTalk || place.opensQuote) return false;
+  if (!isAction(head) && !isThing(head) && head.wordClass !== "labour") return false;
+  if (place.nothingPriced) return true;
+  const isReminder = ERRANDS.has(head.key) || NEEDS.has(tokenAt(scene.tokens, entry.from - 1).key);
+  const isItem = isAction(head) || seamAt(scene, entry.from).link || head.pause > PAUSE.none;
+  return isItem && !isReminder && !scene.taken[entry.to];
+}
+
+function hasOwnEvidence({ entry, line }: PricedLine): boolean {
+  if (!isUnpriced(entry) || entry.priceToCome || entry.announced) return true;
+  const { quantity, unit, words } = entry;
+  const isCounted = quantity !== undefined && (quantity !== 1 || !!unit || line.unitPrice !== null);
+  return isCounted && words[0]?.wordClass !== "term";
+}
+
 /** For each candidate, whether it is a line. */
 export function whichAreLines(
   scene: Scene,
@@ -48,35 +85,31 @@ export function whichAreLines(
   const talk = talkIn(runs);
   const firstPriced = candidates.findIndex(({ entry }) => !isUnpriced(entry) && !isOpen(entry));
 
-  return candidates.map(({ entry, line }, at) => {
-    const { words, terms, quantity, unit } = entry;
-    const [head] = words;
-    if (isOpen(entry)) return true;
-    if (!line.description) return false;
-    if (!isUnpriced(entry) || entry.priceToCome || entry.announced) return true;
-    if (head?.wordClass === "term") return false;
-    if (quantity !== undefined && (quantity !== 1 || unit || line.unitPrice !== null)) return true;
+  return candidates.map((candidate, at) => {
+    const { entry, line } = candidate;
+    if (isOpen(entry) || !line.description) return isOpen(entry);
+    if (hasOwnEvidence(candidate)) return true;
+    // "O cimento e a areia eu vou cotar".
+    if (
+      candidates[at + 1]?.entry.priceToCome &&
+      entry.words.some((word) => isAction(word) || isThing(word))
+    )
+      return true;
 
     const isSubject = runsIntoTalk(scene, entry, talk, 1);
     const inTalk = isSubject || runsIntoTalk(scene, entry, talk, -1);
-    if (line.unitPrice !== null) {
-      // "Lavadora 12 kg" says what is to be mended; it does not order the list's "limpeza de lavadora".
-      const namesOnlyThing =
-        terms.actions.length === 0 &&
-        line.kind === "service" &&
-        terms.sizes.length > 0 &&
-        at < firstPriced;
-      return (
-        !namesOnlyThing &&
-        (terms.actions.length > 0 || !(isSubject || (inTalk && terms.nouns.length < 2)))
-      );
-    }
-    if (!head || !(isAction(head) || isThing(head) || head.wordClass === "labour")) return false;
-    if (candidates[at + 1]?.entry.priceToCome) return true;
-    if (inTalk || firstPriced < 0) return !inTalk;
-    const isReminder =
-      ERRANDS.has(head.key) || NEEDS.has(tokenAt(scene.tokens, entry.from - 1).key);
-    const isItem = isAction(head) || seamAt(scene, entry.from).link || head.pause > PAUSE.none;
-    return at > firstPriced && isItem && !isReminder && !scene.taken[entry.to];
+    const place = {
+      isSubject,
+      inTalk,
+      opensQuote: at < firstPriced,
+      nothingPriced: firstPriced < 0,
+    };
+    const isLine = (line.unitPrice === null ? isUnpricedLine : isListedLine)(
+      scene,
+      candidate,
+      place,
+    );
+    if (!isLine && inTalk) talk.add(entry.to - 1);
+    return isLine;
   });
 }

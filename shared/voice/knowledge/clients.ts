@@ -1,6 +1,6 @@
 import { addTo, keyOf, spreadWords } from "../tokens/keys";
 import type { SavedClient } from "../types";
-import { TITLES } from "../vocabulary/names";
+import { NICKNAMES, TITLES } from "../vocabulary/names";
 import { isNear, soundOf } from "./terms";
 
 interface Filed {
@@ -45,27 +45,39 @@ export function inOneName(book: ClientBook, key: string, otherKey: string): bool
   return book.bySound.get(soundOf(key))?.some(({ sounds }) => sounds.includes(other)) ?? false;
 }
 
+const fullNames = new Map(
+  [...spreadWords(NICKNAMES)].map(([short, names]) => [soundOf(short), soundsOf(names)]),
+);
+
 /** The last letter must agree: Renata is not Renato, nor Daniel Daniela. */
-const mayBeMisheard = (a: string, b: string) => a.slice(-1) === b.slice(-1) && isNear(a, b);
+const mayBeMisheard = (saved: string, heard: string) =>
+  saved.slice(-1) === heard.slice(-1) && isNear(saved, heard);
+
+/** The saved words that a first word may stand for, if it is not one itself. */
+function spellingsOf(book: ClientBook, heard: string, hasSurname: boolean): string[] {
+  if (book.bySound.has(heard) && !hasSurname) return [heard];
+  const alike = (book.soundsByInitial.get(heard.charAt(0)) ?? []).filter(
+    (saved) =>
+      mayBeMisheard(saved, heard) ||
+      (hasSurname && saved.length > heard.length + 1 && saved.startsWith(heard)),
+  );
+  return [...alike, ...(fullNames.get(heard) ?? [])];
+}
 
 /** The saved clients that a spoken name may mean: those whose name has every word of it. */
 export function findClients(book: ClientBook, name: string): SavedClient[] {
-  const heard = soundsOf(name);
-  const first = heard[0];
+  const [first, ...rest] = soundsOf(name);
   if (first === undefined) return [];
-  const spellings = book.bySound.has(first)
-    ? [first]
-    : (book.soundsByInitial.get(first.charAt(0)) ?? []).filter((sound) =>
-        mayBeMisheard(sound, first),
-      );
-  const fitting = spellings
-    .flatMap((sound) => book.bySound.get(sound) ?? [])
-    .filter(({ sounds }) =>
-      heard.every((word) => sounds.some((sound) => sound === word || mayBeMisheard(sound, word))),
-    );
-
-  const whole = fitting.filter(({ sounds }) => sounds.length === heard.length);
-  const byFirstName = fitting.filter(({ sounds }) => spellings.includes(sounds[0] ?? ""));
-  const closest = [whole, byFirstName].find((group) => group.length > 0) ?? fitting;
-  return closest.map(({ client }) => client);
+  const spellings = spellingsOf(book, first, rest.length > 0);
+  let fitting = [...new Set(spellings.flatMap((sound) => book.bySound.get(sound) ?? []))].filter(
+    ({ sounds }) => rest.every((word) => sounds.some((sound) => mayBeMisheard(sound, word))),
+  );
+  const preferences: ((filed: Filed) => boolean)[] = [
+    ({ sounds }) => [first, ...rest].every((word) => sounds.includes(word)),
+    ({ sounds }) => spellings.includes(sounds[0] ?? ""),
+    ({ sounds }) => sounds.length === rest.length + 1,
+  ];
+  for (const isCloser of preferences)
+    if (fitting.some(isCloser)) fitting = fitting.filter(isCloser);
+  return fitting.map(({ client }) => client);
 }

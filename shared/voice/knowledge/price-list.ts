@@ -40,50 +40,95 @@ export function listedNoun(list: PriceList, noun: string): string {
   return near?.noun ?? noun;
 }
 
-/** A spoken price makes the line whole, so only a close match may reword it. */
-const LEAST_FIT = { priced: 0.8, unpriced: 0.45 };
-const TOO_CLOSE_TO_CALL = 0.02;
-
-/** From 0, for another thing, to about 1 for the same words. */
-function fitOf(said: Terms, { entry, terms }: Listed, unit: string | undefined): number {
-  if (sizesClash(said, terms)) return 0;
-  const actions = countShared(said.actions, terms.actions);
-  const nouns = countShared(said.nouns, terms.nouns);
-  if (said.actions.length > 0 && actions === 0) {
-    if (terms.actions.length > 0 || entry.kind === "material") return 0;
-  }
-  // Each side has a word that the other lacks: "faxina leve" is not "faxina pesada".
-  const differ = nouns < said.nouns.length && nouns < terms.nouns.length;
-  if (differ && (said.nouns[0] !== terms.nouns[0] || nouns * 2 <= terms.nouns.length)) return 0;
-  if (terms.nouns.length > 0 && said.nouns.length > 0 && actions === 0) {
-    if (!terms.nouns.includes(said.nouns[0] ?? "")) return 0;
-  }
-
-  const words = said.actions.length + said.nouns.length + terms.actions.length + terms.nouns.length;
-  const sizes = countShared(said.sizes, terms.sizes);
-  const sizeFit = sizes > 0 ? 0.1 : said.sizes.length > 0 ? -0.21 : 0;
-  const unitFit = unit === undefined ? 0 : unit === entry.unit ? 0.05 : -0.05;
-  return (2 * (actions + nouns)) / words + sizeFit + unitFit;
+/** What else was said of the line. */
+export interface Figures {
+  cents: number | undefined;
+  quantity: number | undefined;
+  unit: string | undefined;
 }
 
-/** The entry that a description means, followed by any that fit it equally well. */
-export function findListed(
-  list: PriceList,
-  heard: Terms,
-  said: { priced: boolean; unit?: string },
-): PriceListEntry[] {
-  const terms = { ...heard, nouns: heard.nouns.map((noun) => listedNoun(list, noun)) };
-  const candidates = new Set([
-    ...[...terms.nouns, ...terms.actions].flatMap((term) => list.byTerm.get(term) ?? []),
-    ...(terms.nouns.length === 0
-      ? terms.actions.flatMap((term) => list.byAction.get(term) ?? [])
-      : []),
-  ]);
-  const least = said.priced ? LEAST_FIT.priced : LEAST_FIT.unpriced;
+export interface ListMatch {
+  /** The entry that fits best, followed by any that fit as well. */
+  entries: PriceListEntry[];
+  /** The words fit only in part. */
+  loose: boolean;
+}
+
+/** A spoken price makes the line whole, so only a close match may reword it. */
+const FIT = { close: 0.8, loose: 0.6, least: 0.45, tie: 0.02 };
+const BONUS = {
+  sameSize: 0.1,
+  unlistedSize: -0.21,
+  sameUnit: 0.05,
+  otherUnit: -0.05,
+  shortened: 0.2,
+};
+
+function isAnotherThing(
+  said: Terms,
+  { entry, terms }: Listed,
+  actions: number,
+  nouns: number,
+): boolean {
+  if (sizesClash(said, terms)) return true;
+  const otherWork =
+    actions === 0 &&
+    said.actions.length > 0 &&
+    (terms.actions.length > 0 || entry.kind === "material");
+  // Each side has a word that the other lacks: "faxina leve" is not "faxina pesada".
+  const differ = nouns < said.nouns.length && nouns < terms.nouns.length;
+  const otherSort = differ && (said.nouns[0] !== terms.nouns[0] || nouns * 2 <= terms.nouns.length);
+  // "Suporte de TV" is no TV.
+  const head = actions === 0 ? said.nouns[0] : said.thing;
+  const otherHead = head !== undefined && terms.nouns.length > 0 && !terms.nouns.includes(head);
+  return otherWork || otherSort || otherHead;
+}
+
+/** "Cloro a 29,90" for "Cloro granulado" at 32: the same name cut short, at about the same price. */
+function isShortFor(said: Terms, { entry, terms }: Listed, { cents }: Figures): boolean {
+  const nearPrice =
+    cents !== undefined && cents < 1.5 * entry.unitPrice && cents > entry.unitPrice / 1.5;
+  const sameStart = said.nouns.every((noun, at) => noun === terms.nouns[at]);
+  return (
+    nearPrice && sameStart && said.nouns.length > 0 && said.actions.length === terms.actions.length
+  );
+}
+
+/** From 0, for another thing, to about 1 for the same words. */
+function fitOf(said: Terms, listed: Listed, figures: Figures): number {
+  const { entry, terms } = listed;
+  const actions = countShared(said.actions, terms.actions);
+  const nouns = countShared(said.nouns, terms.nouns);
+  if (isAnotherThing(said, listed, actions, nouns)) return 0;
+
+  const words = said.actions.length + said.nouns.length + terms.actions.length + terms.nouns.length;
+  let fit = (2 * (actions + nouns)) / words;
+  if (said.sizes.length > 0)
+    fit += countShared(said.sizes, terms.sizes) > 0 ? BONUS.sameSize : BONUS.unlistedSize;
+  if (figures.unit) fit += figures.unit === entry.unit ? BONUS.sameUnit : BONUS.otherUnit;
+  // "Mão de obra 300" is the whole job, whatever the list charges by the hour.
+  const isLumpSum =
+    !figures.unit && entry.unit !== "un" && (figures.cents ?? 0) > 2 * entry.unitPrice;
+  if (isLumpSum && figures.quantity === undefined) return 0;
+  return fit < FIT.close && isShortFor(said, listed, figures) ? fit + BONUS.shortened : fit;
+}
+
+/** The entries of the price list that a description may mean. */
+export function findListed(list: PriceList, heard: Terms, figures: Figures): ListMatch {
+  const said = { ...heard, nouns: heard.nouns.map((noun) => listedNoun(list, noun)) };
+  const candidates = new Set(
+    [...said.nouns, ...said.actions].flatMap((term) => list.byTerm.get(term) ?? []),
+  );
+  if (said.nouns.length === 0) {
+    for (const action of said.actions)
+      list.byAction.get(action)?.forEach((listed) => candidates.add(listed));
+  }
+  const least = figures.cents === undefined ? FIT.least : FIT.close;
   const fits = [...candidates]
-    .map((listed) => ({ entry: listed.entry, fit: fitOf(terms, listed, said.unit) }))
+    .map((listed) => ({ entry: listed.entry, fit: fitOf(said, listed, figures) }))
     .filter(({ fit }) => fit >= least)
     .sort((a, b) => b.fit - a.fit);
-  const best = fits[0]?.fit ?? 0;
-  return fits.filter(({ fit }) => fit > best - TOO_CLOSE_TO_CALL).map(({ entry }) => entry);
+  const best = fits[0]?.fit ?? 1;
+  const entries = fits.filter(({ fit }) => fit > best - FIT.tie).map(({ entry }) => entry);
+  return { entries, loose: best < FIT.loose };
 }

@@ -1,20 +1,23 @@
 import { distance } from "fastest-levenshtein";
 import { unitOf } from "../numbers/units";
 import { keyOf, spreadWords, wordsOf } from "../tokens/keys";
-import { isAction, isContent, type Token } from "../tokens/token";
+import { isAction, isContent, isThing, type Token } from "../tokens/token";
 import { tokenize } from "../tokens/tokenize";
 import { SAME_WORK } from "../vocabulary/actions";
 import { MEASURING_UNITS, SIZE_UNITS } from "../vocabulary/measures";
+import { SAME_THINGS } from "../vocabulary/things";
 
 /** A description reduced to what tells one line from another. */
 export interface Terms {
   /** The work named, with "trocar", "troca" and "substituição" made one. */
   actions: string[];
   nouns: string[];
+  /** The first noun that is known to be a thing. */
+  thing?: string;
   sizes: string[];
 }
 
-const ACTION_ENDING = /(acao|icao|amento|imento|agem|atura|ura|eza|ada|[aei]r|[aeo])$/;
+const ACTION_ENDING = /(acao|assao|asao|icao|amento|imento|agem|atura|ura|eza|ada|[aei]r|[aeo])$/;
 const rootOf = (singular: string) => singular.replace(ACTION_ENDING, "");
 
 const sameWork = new Map(
@@ -22,6 +25,11 @@ const sameWork = new Map(
     const roots = wordsOf(row).map((word) => rootOf(keyOf(word)));
     return roots.map((root) => [root, roots[0] ?? root] as const);
   }),
+);
+const sameThing = new Map(
+  SAME_THINGS.flatMap((row) =>
+    wordsOf(row).map((word) => [keyOf(word), keyOf(wordsOf(row)[0] ?? word)] as const),
+  ),
 );
 const sizeUnits = spreadWords(SIZE_UNITS);
 
@@ -36,7 +44,8 @@ export function soundOf(key: string): string {
     .replace(/qu|c?k|q/g, "c")
     .replace(/g(?=[ei])/g, "j")
     .replace(/y/g, "i")
-    .replace(/w/g, "v")
+    .replace(/w|^u(?=[aei])/g, "v")
+    .replace(/gt/g, "t")
     .replace(/m$/, "n")
     .replace(/(.)\1/g, "$1");
 }
@@ -53,7 +62,7 @@ export function termOf(token: Token): string | undefined {
   if (!isContent(token) || token.key.length < 2 || sizeUnits.has(token.singular)) return undefined;
   const unit = unitOf(token);
   if ((unit && MEASURING_UNITS.includes(unit)) || token.singular === "servico") return undefined;
-  if (!isAction(token)) return token.singular;
+  if (!isAction(token)) return sameThing.get(token.singular) ?? token.singular;
   const root = rootOf(token.singular);
   return sameWork.get(root) ?? root;
 }
@@ -64,6 +73,7 @@ export function termsOf(description: string): Terms {
   tokens.forEach((token, at) => {
     const term = termOf(token);
     if (term) (isAction(token) ? terms.actions : terms.nouns).push(term);
+    if (isThing(token)) terms.thing ??= term;
     if (!token.digits) return;
     const digits = token.key.replace(/\.(?=\d{3})/g, "").replace(".", ",");
     terms.sizes.push(tokens[at + 1]?.key === "mil" ? `${digits}000` : digits);

@@ -1,7 +1,7 @@
 import { following, type Token, tokenAt } from "../tokens/token";
 import { cardinalOf, type Numeral, readCardinals, scaleOf, valueOfDigits } from "./cardinals";
 
-const VULGAR_FRACTIONS: Record<string, number> = { "½": 0.5, "¼": 0.25, "¾": 0.75 };
+const VULGAR_FRACTIONS = new Map(Object.entries({ "½": 0.5, "¼": 0.25, "¾": 0.75 }));
 /** Reading "dois" out of "dois e meio" or "dois vírgula cinco". */
 const FRACTION_DROPPED = 3;
 const MOST_DECIMALS = 3;
@@ -51,7 +51,7 @@ function withFractions(tokens: readonly Token[], whole: Numeral): Numeral[] {
     const scale = scaleOf(tokenAt(tokens, to - 1)) ?? 1;
     return [{ value: value + scale / 2, to: to + 2, cost }];
   }
-  const glyph = VULGAR_FRACTIONS[next.key];
+  const glyph = VULGAR_FRACTIONS.get(next.key);
   return glyph ? [{ value: value + glyph, to: to + 1, cost }] : [];
 }
 
@@ -87,7 +87,7 @@ function readSpacedDigits(tokens: readonly Token[], from: number): Numeral[] {
 /** Every reading of the number that starts at `from`, in words, digits or both; the best first. */
 export function readNumerals(tokens: readonly Token[], from: number): Numeral[] {
   const token = tokenAt(tokens, from);
-  const fraction = isHalf(token) ? 0.5 : VULGAR_FRACTIONS[token.key];
+  const fraction = isHalf(token) ? 0.5 : VULGAR_FRACTIONS.get(token.key);
   if (fraction) return [{ value: fraction, to: from + 1, cost: 0 }];
   if (!token.digits && cardinalOf(token) === undefined && !scaleOf(token)) return [];
 

@@ -63,7 +63,7 @@ function classByEnding(singular: string): WordClass {
   if (singular.length < 5 || notWork.has(singular) || notTalk.has(singular)) return "unknown";
   if (/[aei]r$/.test(singular)) return "verb";
   if (singular.length > 7 && singular.endsWith("mente")) return "filler";
-  if (/(cao|mento|agem)$/.test(singular)) return "work";
+  if (/(cao|assao|mento|agem)$/.test(singular)) return "work";
   return /(ou|iu|[aei]ndo|[aei]ram|ava|ei|amos|emos)$/.test(singular) ? "talk" : "unknown";
 }
 

@@ -44,7 +44,7 @@ const SKIPPABLE = new Set([
 const isSkippable = (token: Token) => SKIPPABLE.has(token.wordClass) || token.key === "ai";
 
 function readSlot(text: string): Slot {
-  const optional = text.endsWith("?");
+  const optional = /[^?]\?$/.test(text);
   const body = optional ? text.slice(0, -1) : text;
   const number = body === "#" || body === "$" || body === "%" ? body : undefined;
   return {

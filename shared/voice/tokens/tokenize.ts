@@ -11,7 +11,7 @@ const TOKEN = new RegExp(
     /(?<=\d)h(?=\d)|x(?=\d)|(?<=\d)m[23²³]?(?=x\d)/,
     /m[./]o(?!\p{L})|m\. ?(?:de )?obra|[pcs]\/|n[º°]/u,
     /\p{L}[\p{L}\p{M}\d²³]*(?:['’-]\p{L}[\p{L}\p{M}]*)*/u,
-    /[%/+=×"”°½¼¾&]|(?<=\d):(?=\d)/,
+    /[%/+=×"”°½¼¾&]|(?<=\s)\?+|\?{2,}|(?<=\d):(?=\d)/,
   ]
     .map((part) => part.source)
     .join("|"),
@@ -20,7 +20,7 @@ const TOKEN = new RegExp(
 const LIST_NUMBER = /(?<=^|\n)[ \t]*\d{1,2}(?:\)|[.º°](?=\s)|\s?[-–](?=\s*\p{L}))/gu;
 const LETTER = /^\p{L}/u;
 const CAPITALISED = /^\p{Lu}(?:$|.*\p{Ll})/u;
-const SYMBOL_KEYS: Record<string, string> = { "×": "x", "”": '"', "&": "e" };
+const SYMBOL_KEYS: Record<string, string> = { "×": "x", "”": '"', "&": "e", "?": "???" };
 
 const abbreviations = new Map(Object.entries(ABBREVIATIONS).map(([short, full]) => [short, full]));
 const lightVerbs = keySet("fazer botar colocar");
@@ -35,7 +35,7 @@ function pauseIn(gap: string, afterAbbreviation: boolean): number {
 }
 
 function readToken(said: string, start: number, gap: string, previous?: Token): Token {
-  const saidKey = SYMBOL_KEYS[said] ?? keyOf(said);
+  const saidKey = SYMBOL_KEYS[said.charAt(0)] ?? keyOf(said);
   const glued = previous !== undefined && gap === "";
   const written = glued && previous.digits ? undefined : abbreviations.get(saidKey);
   const key = written ? keyOf(written).replace(/ /g, "-") : saidKey;

@@ -38,7 +38,7 @@ export const WORK_NOUNS = `
   assessoria acompanhamento supervisão limpa desobstrução extração tapa-buraco retrabalho varrição
   rastelagem coleta bota-fora içamento lapidação jateamento laqueação estofamento tapeçaria
   marcenaria serralheria carpintaria mecânica manicure pedicure escova maquiagem depilação massagem
-  filmagem fotografia decoração diagramação barra-de-calça barra-da-calça`;
+  filmagem fotografia decoração diagramação barra-de-calça barra-da-calça meia-esquadria`;
 
 /** Each row means the same on a price list. */
 export const SAME_WORK = [

@@ -28,7 +28,8 @@ export const FILLERS = `
   escreve isso gente nossa caramba meu-rei já-instalado já-instalada já-instalados já-instaladas
   já-colocado já-colocada novo-orçamento tua teu sua suas seus nosso mesmos mesmas macho eae eai
   fala-aí melhor irmão parceiro amigo amiga chefe patrão querida querido tabela tá-ok pode-ser
-  mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo junto juntos`;
+  mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo junto juntos de-sempre
+  valor-normal preço-normal valor-cheio preço-cheio`;
 
 /** Verbs that bring in a line or its price, and belong to neither. */
 export const LEADS = `
@@ -116,7 +117,7 @@ export const ABBREVIATIONS: Record<string, string> = {
 /** Abbreviations whose full stop does not end a sentence. */
 export const DOTTED = `
   sr sra srta dr dra d dna prof profa av r rod al cond ed ltda n ap apto un unid pç cx sc aprox ref
-  sta sto jd`;
+  sta sto jd eng`;
 
 /** Words that only their accent tells from another: "é" and "e", "dá" and "da". */
 export const ACCENT_MATTERS = "é dá à às ó ô tê pôr nós pô pó pá sô lã";

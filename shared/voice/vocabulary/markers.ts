@@ -7,6 +7,9 @@ export const SUBORDINATORS = keySet("que porque se quando");
 /** Where prose is likely to turn to another subject. */
 export const CLAUSE_OPENERS = keySet("ele ela se mas");
 export const CONDITIONS = keySet("se caso quiser for tiver");
+export const NEGATED = keySet("pode precisa tem tenho tá está vou quer usar entra faço deixa");
+/** A price that comes with one of these is for work. */
+export const WORK_LEADS = keySet("faço cobro cobrar pego");
 export const PURPOSE = keySet("pra para");
 export const IN_RETURN_FOR = keySet("pra para pelo pela pelos pelas");
 export const APPLIES_TO = keySet("na no nas nos sobre");
@@ -48,6 +51,7 @@ export const NEEDS = keySet("precisa preciso precisam favor");
 /** Things that are built or painted on site, never handed over a counter. */
 export const BUILT_THINGS = keySet(`
   parede teto muro piso forro telhado laje rampa base alicerce escada pilar churrasqueira lareira`);
+export const WHOLE_SYSTEMS = keySet("fiação tubulação rede elétrica hidráulica parte sistema");
 /** Supplies that, by the metre, stand for the work of applying them. */
 export const APPLIED_SUPPLIES = keySet("gesso massa drywall");
 /** After a service, one of these alone is more of the same service. */

@@ -62,6 +62,30 @@ export const SURNAMES = `
   saraiva seixas sena silva silveira simões siqueira soares sobrinho sousa souza tavares teixeira
   teles toledo torres vargas vasconcelos veloso viana vieira vilela xavier`;
 
+/** Each short form, and the names that it may stand for. */
+export const NICKNAMES: Record<string, string> = {
+  zé: "josé",
+  chico: "francisco",
+  cida: "aparecida",
+  beto: "roberto alberto",
+  tião: "sebastião",
+  "toninho tonho": "antônio",
+  "edu dudu": "eduardo",
+  cris: "cristina cristiane cristiano",
+  dani: "daniel daniela daniele",
+  rafa: "rafael rafaela",
+  gabi: "gabriela",
+  bia: "beatriz",
+  carol: "carolina caroline",
+  "nanda fê": "fernanda",
+  léo: "leonardo",
+  ju: "juliana júlia",
+  "pati paty": "patrícia",
+  "carlão carlinhos": "carlos",
+  paulinho: "paulo",
+  marcão: "marcos",
+};
+
 /** Each title, and how it is printed. */
 export const TITLES: Record<string, string> = {
   seu: "Seu",
@@ -72,6 +96,7 @@ export const TITLES: Record<string, string> = {
   "doutora dra": "Dra.",
   "professor prof": "Professor",
   "professora profa": "Professora",
+  "engenheiro eng": "Eng.",
   pastor: "Pastor",
   padre: "Padre",
 };

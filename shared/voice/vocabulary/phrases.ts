@@ -48,6 +48,7 @@ export const PRICE_TO_COME = [
   "a combinar|confirmar|definir|cotar|orçar|ver|consultar|verificar",
   "sem preço|valor",
   "sob consulta",
+  "r$? ???",
   "depende do|da|de",
   "preço|preços|valor|valores eu? te? passo|vejo|mando|falo|confirmo|dou",
   "depois eu? te? passo|vejo|mando|coloco|ponho|boto o|os? preço|preços|valor|valores",

@@ -11,7 +11,7 @@ const WEEKDAY = "segunda|terça|quarta|quinta|sexta|sábado|domingo";
 
 export const TERM_PHRASES = {
   payment: [
-    `${METHOD}|pics|piks|espécie|transferência|ted|maquininha|faturado|faturar|fatura|faturamento|carnê|promissória|depósito`,
+    `${METHOD}|pics|piks|espécie|transferência|ted|maquininha|vencimento|vence|mensalidade|faturado|faturar|fatura|faturamento|carnê|promissória|depósito`,
     "pagamento|paga|pago|pagar|pagando|pagam|recebo|receber|acerta|acertar|acerto|aceito|aceitamos",
     "parcelo|parcela|parcelas|parcelado|parcelada|parcelar|parcelamos|divido|dividido|dividir|juros",
     `metade|resto|restante|saldo|${SHARE}|adiantado|antecipado`,
@@ -85,7 +85,7 @@ export const TERM_PHRASES = {
     "próxima|próximo|essa|nessa|esta semana|mês",
     "fim|final de|do semana|mês",
     "na|no entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|hora|dia",
-    "umas|das|de # horas",
+    "umas|das|de|por|em|após # horas",
   ],
 };
 

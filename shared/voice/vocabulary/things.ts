@@ -53,6 +53,19 @@ export const FIXTURES = `
   infiltração papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio pufe almofada
   travesseiro rack aparador cristaleira buffet treliche bicama fachada`;
 
+/** Each row means the same on a price list. */
+export const SAME_THINGS = [
+  "split ar ar-condicionado",
+  "tv televisão",
+  "guarda-roupa roupeiro",
+  "vaso privada",
+  "ajudante servente",
+  "cano tubo",
+  "lavadora máquina",
+  "geladeira refrigerador",
+  "grama gramado",
+];
+
 export const PLACES = `
   casa apartamento apto ap sala quarto cozinha banheiro lavabo suíte área lavanderia varanda sacada
   garagem quintal jardim corredor fachada frente fundos escritório loja salão galpão obra terreno
