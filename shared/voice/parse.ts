@@ -1,10 +1,9 @@
 import { LIMITS } from "../model/limits";
-import { findSeams } from "./clauses/seams";
+import { sceneOf } from "./clauses/scene";
 import { findReadings } from "./clauses/search";
 import { findContact } from "./contact";
 import { writeDraft } from "./draft";
 import type { Knowledge } from "./knowledge";
-import { findMentions } from "./knowledge/mentions";
 import { readSpeech } from "./numbers/speech";
 import type { AmendmentResult, DictationResult, OpenLine } from "./types";
 
@@ -18,12 +17,7 @@ export function parseAmendment(
 
   const speech = readSpeech(transcript);
   const contact = findContact(speech, knowledge.clients);
-  const scene = {
-    ...speech,
-    taken: contact.taken,
-    seams: findSeams(speech.tokens, contact.taken),
-    mentions: findMentions(speech.tokens, knowledge.priceList),
-  };
+  const scene = sceneOf(speech, contact.taken, knowledge.priceList);
   return {
     ok: true,
     amendment: writeDraft(scene, contact, findReadings(scene), knowledge, openLines),

@@ -34,7 +34,7 @@ function eachAt(scene: Scene, from: number): Piece[] {
   const { key } = tokenAt(tokens, from);
   const isArticle = key === "o" || key === "a";
   const noun = following(tokens, from + 1);
-  if ((!isArticle && !PER.has(key)) || noun.key !== noun.singular) return [];
+  if (noun.key !== noun.singular) return [];
   const each = (score: number, rest = {}) => [
     pieceOf(from, from + 2, score, { type: "basis", basis: "each", ...rest }),
   ];
@@ -102,8 +102,10 @@ function bareUnitAt({ tokens }: Scene, from: number): Piece[] {
   return [pieceOf(from, from + 1, WEIGHT.bareUnit, { type: "basis", basis: "each", unit })];
 }
 
-export const basesAt = (scene: Scene, from: number): Piece[] => [
-  ...eachAt(scene, from),
-  ...bareUnitAt(scene, from),
-  ...totalAt(scene, from),
-];
+export function basesAt(scene: Scene, from: number): Piece[] {
+  const token = tokenAt(scene.tokens, from);
+  if (unitOf(token)) return bareUnitAt(scene, from);
+  return token.key === "o" || token.key === "a" || PER.has(token.key)
+    ? eachAt(scene, from)
+    : totalAt(scene, from);
+}

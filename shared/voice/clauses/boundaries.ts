@@ -32,6 +32,8 @@ export interface Boundary extends Seam {
   afterUnit: boolean;
   mention: Mention;
   afterMention: boolean;
+  /** What `joins` gave, since every path asks. */
+  joining: number | undefined;
 }
 
 export function boundaryOf(scene: Scene, { from, to, meaning }: Piece): Boundary {
@@ -53,6 +55,7 @@ export function boundaryOf(scene: Scene, { from, to, meaning }: Piece): Boundary
     afterUnit: tokenAt(scene.tokens, from - 2).wordClass === "number" && !!unitOf(previous),
     mention: scene.mentions[from],
     afterMention: scene.mentions[from - 1] === "inside",
+    joining: undefined,
   };
 }
 
@@ -173,8 +176,7 @@ const NUMBER: Rule<Boundary>[] = [
   [-2, (b) => countsNext(b) && b.contact && b.previous.wordClass !== "verb"],
 ];
 
-/** The piece as more of a line that has its description. */
-export function joins(b: Boundary): number {
+function scoreJoining(b: Boundary): number {
   if (!b.isWord) {
     return (
       (NUMBER_ACROSS[b.pause] ?? 0) +
@@ -185,6 +187,9 @@ export function joins(b: Boundary): number {
   if (b.mention === "inside" && !b.preposition) return 0.3;
   return (WORD_ACROSS[b.pause] ?? 0) + sumOf(b.preposition ? HANGING_WORD : LOOSE_WORD, b);
 }
+
+/** The piece as more of a line that has its description. */
+export const joins = (b: Boundary): number => (b.joining ??= scoreJoining(b));
 
 /** The piece as the first word after a quantity. */
 export const followsCount = (b: Boundary): number =>

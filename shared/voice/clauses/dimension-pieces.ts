@@ -8,7 +8,10 @@ import { NAME_REACH } from "./number-spot";
 import { type Piece, pieceOf } from "./piece";
 
 const WEIGHT = { area: 3.2, writtenSize: 2.8, spokenSize: 2.5, tyre: 6, tyreWithoutRim: 3 };
+/** In metres. */
 const LONGEST_SIDE = 100;
+/** In tokens. */
+const LONGEST_FIRST_SIDE = 9;
 
 interface Side extends Numeral {
   text: string;
@@ -86,7 +89,9 @@ function tyreAt({ tokens, numerals }: Speech, from: number): Piece[] {
   return [pieceOf(from, (rim ?? profile).to, fit, { type: "size", text })];
 }
 
-export const dimensionsAt = (speech: Speech, from: number): Piece[] => [
-  ...sidedAt(speech, from),
-  ...tyreAt(speech, from),
-];
+export function dimensionsAt(speech: Speech, from: number): Piece[] {
+  const hasSides = speech.tokens
+    .slice(from + 1, from + LONGEST_FIRST_SIDE)
+    .some(({ key }) => TIMES.has(key));
+  return hasSides ? [...sidedAt(speech, from), ...tyreAt(speech, from)] : tyreAt(speech, from);
+}

@@ -35,7 +35,7 @@ export const IN_SECTION = IN_NOTES | IN_PAYMENT;
 const NAMED = DESCRIBED | SELF_NAMED;
 const STARTED = DESCRIBED | COUNTED | PRICED;
 
-export const has = (state: State, flags: number): boolean => (state & flags) !== 0;
+const has = (state: State, flags: number): boolean => (state & flags) !== 0;
 const flagIf = (condition: unknown, flags: number) => (condition ? flags : 0);
 
 const CLOSING_CORRECTION: Rule<State>[] = [

@@ -19,7 +19,9 @@ export interface Path {
   rival: Path | undefined;
 }
 
-export const RIVAL_MARGIN = 1.1;
+/** A path that loses by less than this is a rival; one that trails by more than the beam is dropped. */
+const BEAM = 7;
+const RIVAL_MARGIN = 1.1;
 const MOST_RIVALS = 3;
 
 function checksumOf({ meaning }: Piece): number {
@@ -28,18 +30,13 @@ function checksumOf({ meaning }: Piece): number {
   return meaning.type === "basis" && meaning.basis === "total" ? Math.E : 0;
 }
 
-export function pathFrom(
-  previous: Path | undefined,
-  state: State,
-  score: number,
-  step?: Step,
-): Path {
-  const figures = (previous?.figures ?? 0) + (step ? checksumOf(step.piece) : 0);
+function pathFrom(previous: Path, state: State, score: number, step?: Step): Path {
+  const figures = step ? previous.figures + checksumOf(step.piece) : previous.figures;
   return { state, score, step, previous, figures, rival: undefined };
 }
 
 /** Keeps the better of two paths, and notes the other on it if it was close. */
-export function contest(held: Path | undefined, path: Path): Path {
+function contest(held: Path | undefined, path: Path): Path {
   if (!held) return path;
   const winner = path.score > held.score ? path : held;
   const loser = winner === path ? held : path;
@@ -47,6 +44,65 @@ export function contest(held: Path | undefined, path: Path): Path {
   const toBeat = winner.rival?.score ?? winner.score - RIVAL_MARGIN;
   if (rival && rival.score > toBeat) winner.rival = rival;
   return winner;
+}
+
+type Closing = (state: State) => number;
+
+/** The paths that end at one position: the best into each state. */
+export class Column {
+  paths: Path[] = [];
+  private best = -Infinity;
+  private closing: { by: Closing; path: Path } | undefined;
+
+  static first(): Column {
+    const column = new Column();
+    column.paths.push({
+      state: 0,
+      score: 0,
+      step: undefined,
+      previous: undefined,
+      figures: 0,
+      rival: undefined,
+    });
+    return column;
+  }
+
+  offer(previous: Path, step: Step, state: State, fit: number): void {
+    this.admit(previous, state, previous.score + step.piece.score + fit, step);
+  }
+
+  /** Brings a path over words that change nothing. */
+  carry(path: Path, score: number): void {
+    this.admit(path, path.state, path.score + score);
+  }
+
+  prune(): void {
+    this.paths = this.paths.filter(({ score }) => score >= this.best - BEAM);
+  }
+
+  /** The best way to have every clause finished here. */
+  closed(by: Closing): Path {
+    if (this.closing?.by === by) return this.closing.path;
+    let best: Path | undefined;
+    for (const path of this.paths) {
+      const score = path.score + by(path.state);
+      if (!best || score >= best.score - RIVAL_MARGIN)
+        best = contest(best, pathFrom(path, 0, score));
+    }
+    this.closing = { by, path: best as Path };
+    return this.closing.path;
+  }
+
+  private admit(previous: Path, state: State, score: number, step?: Step): void {
+    if (score < this.best - BEAM) return;
+    if (score > this.best) this.best = score;
+    const { paths } = this;
+    let at = 0;
+    while (at < paths.length && paths[at]?.state !== state) at++;
+    const held = paths[at];
+    if (!held || score >= held.score - RIVAL_MARGIN)
+      paths[at] = contest(held, pathFrom(previous, state, score, step));
+  }
 }
 
 export function stepsOf(path: Path | undefined, since?: Path): Step[] {

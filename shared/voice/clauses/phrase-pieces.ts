@@ -98,5 +98,7 @@ const book = phraseBook<Reader>([
 ]);
 
 export function phrasePiecesAt(scene: Scene, from: number): Piece[] {
-  return phrasesAt(scene, book, from).flatMap((match) => match.meaning(match, scene) ?? []);
+  return phrasesAt(scene, book, from)
+    .map((match) => match.meaning(match, scene))
+    .filter((piece) => piece !== undefined);
 }

@@ -26,7 +26,7 @@ const WEIGHT = {
 const isPeriod = (n: NumberSpot) => n.next.singular === "dia" || n.unit === "mês";
 
 /** Large counts are round: "cento e vinte e três latas" is a price and then three tins. */
-const isOddlyLarge = (n: NumberSpot) => n.value > 50 && n.value % 5 !== 0 && !n.last.digits;
+const isOddlyLarge = (n: NumberSpot) => n.value > 100 && n.value % 5 !== 0 && !n.last.digits;
 
 const WITH_UNIT: Rule<NumberSpot>[] = [
   [3, otherwise],

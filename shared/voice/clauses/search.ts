@@ -5,7 +5,6 @@ import {
   CORRECTING,
   EXCUSED,
   extend,
-  has,
   IN_LINE,
   IN_NOTES,
   IN_PAYMENT,
@@ -16,7 +15,7 @@ import {
   type State,
 } from "./grammar";
 import { piecesAt } from "./lattice";
-import { contest, type Path, pathFrom, RIVAL_MARGIN, rivalsOf, type Step, stepsOf } from "./paths";
+import { Column, rivalsOf, type Step, stepsOf } from "./paths";
 import { isLineHeading, type Piece } from "./piece";
 import type { Scene } from "./scene";
 
@@ -26,112 +25,65 @@ export interface Readings {
   rivals: Step[][];
 }
 
-/** Paths further than this behind the best at their position are given up. */
-const BEAM = 9;
 /** Under a heading no word costs more than `floor`, and it takes a plain line to leave. */
 const NOTES = { floor: 0, leaving: -3 };
 const PAYMENT = { floor: -0.6, leaving: -1.5 };
 
-const sectionOf = (state: State) => (has(state, IN_NOTES) ? NOTES : PAYMENT);
-const leaving = (state: State) => (has(state, IN_SECTION) ? sectionOf(state).leaving : 0);
+const sectionOf = (state: State) => (state & IN_NOTES ? NOTES : PAYMENT);
+const leaving = (state: State) => (state & IN_SECTION ? sectionOf(state).leaving : 0);
 const leavingScore = (state: State) => closingScore(state) + leaving(state);
 const cuttingInScore = (state: State) => interruptedScore(state) + leaving(state);
 
-/** The best way to have every clause finished at this position. */
-function closeAll(paths: readonly Path[], scoreOf: (state: State) => number): Path {
-  let best: Path | undefined;
-  for (const path of paths) {
-    const score = path.score + scoreOf(path.state);
-    if (!best || score >= best.score - RIVAL_MARGIN) best = contest(best, pathFrom(path, 0, score));
+function digress(here: Column, there: Column, piece: Piece, boundary: Boundary): void {
+  const step = { piece, opens: false };
+  const entering = digresses(boundary);
+  for (const path of here.paths) {
+    const { state } = path;
+    if (state & IN_SECTION && boundary.pause < PAUSE.line) {
+      there.offer(path, step, state, Math.max(0, sectionOf(state).floor - piece.score));
+    } else if (state & IN_PROSE) {
+      there.offer(path, step, state & ~IN_SECTION, 0);
+    } else {
+      if (mayResume(state)) there.offer(path, step, state | IN_PROSE, entering);
+      there.offer(path, step, IN_PROSE, entering + closingScore(state));
+    }
   }
-  return best as Path;
 }
 
-class Search {
-  /** For each position, the best path into each state. */
-  private readonly columns = [new Map<State, Path>([[0, pathFrom(undefined, 0, 0)]])];
-
-  constructor(private readonly scene: Scene) {}
-
-  run(): Path {
-    const { length } = this.scene.tokens;
-    for (let at = 0; at < length; at++) {
-      const paths = this.survivors(at);
-      if (paths.length === 0) continue;
-      for (const piece of piecesAt(this.scene, at)) this.advance(paths, piece);
-    }
-    return closeAll(this.survivors(length), closingScore);
+function buildLine(here: Column, there: Column, piece: Piece, boundary: Boundary): void {
+  const step = { piece, opens: false };
+  for (const path of here.paths) {
+    const move = path.state & IN_LINE ? extend(path.state, boundary) : undefined;
+    if (move) there.offer(path, step, move[0], move[1]);
   }
+  const first = extend(IN_LINE, boundary);
+  if (!first) return;
+  const closed = here.closed(boundary.pause === PAUSE.line ? closingScore : leavingScore);
+  there.offer(closed, { piece, opens: true }, first[0], first[1] + opens(boundary));
+}
 
-  private survivors(at: number): Path[] {
-    const paths = [...(this.columns[at]?.values() ?? [])];
-    const floor = Math.max(...paths.map((path) => path.score)) - BEAM;
-    return paths.filter((path) => path.score >= floor);
-  }
-
-  private offer(previous: Path, step: Step, state: State, fit = 0): void {
-    const column = (this.columns[step.piece.to] ??= new Map<State, Path>());
-    const held = column.get(state);
-    const score = previous.score + step.piece.score + fit;
-    if (held && score < held.score - RIVAL_MARGIN) return;
-    column.set(state, contest(held, pathFrom(previous, state, score, step)));
-  }
-
-  private advance(paths: readonly Path[], piece: Piece): void {
-    const { meaning } = piece;
-    const opening = { piece, opens: true };
-    switch (meaning.type) {
-      case "skip":
-        return paths.forEach((path) => this.offer(path, { piece, opens: false }, path.state));
-      case "heading":
-        return isLineHeading(meaning.heading)
-          ? this.offer(closeAll(paths, leavingScore), opening, 0)
-          : this.offer(
-              closeAll(paths, closingScore),
-              opening,
-              IN_PROSE | (meaning.heading === "notes" ? IN_NOTES : IN_PAYMENT),
-            );
-      case "deal":
-        return this.offer(closeAll(paths, closingScore), opening, IN_PROSE);
-      case "cue": {
-        const correcting = CORRECTING | (meaning.certain ? EXCUSED : 0);
-        const state = IN_LINE | (meaning.intent === "remove" ? EXCUSED : correcting);
-        return this.offer(closeAll(paths, cuttingInScore), opening, state);
-      }
-      case "term":
-      case "prose":
-        return this.digress(paths, piece, boundaryOf(this.scene, piece));
-      default:
-        return this.buildLine(paths, piece, boundaryOf(this.scene, piece));
-    }
-  }
-
-  private digress(paths: readonly Path[], piece: Piece, boundary: Boundary): void {
-    const goingOn = { piece, opens: false };
-    const entering = digresses(boundary);
-    for (const path of paths) {
-      const { state } = path;
-      if (has(state, IN_SECTION) && boundary.pause < PAUSE.line) {
-        this.offer(path, goingOn, state, Math.max(0, sectionOf(state).floor - piece.score));
-      } else if (has(state, IN_PROSE)) {
-        this.offer(path, goingOn, state & ~IN_SECTION);
-      } else {
-        if (mayResume(state)) this.offer(path, goingOn, state | IN_PROSE, entering);
-        this.offer(path, goingOn, IN_PROSE, entering + closingScore(state));
-      }
-    }
-  }
-
-  private buildLine(paths: readonly Path[], piece: Piece, boundary: Boundary): void {
-    const goingOn = { piece, opens: false };
-    for (const path of paths) {
-      const move = has(path.state, IN_LINE) ? extend(path.state, boundary) : undefined;
-      if (move) this.offer(path, goingOn, move[0], move[1]);
-    }
-    const first = extend(IN_LINE, boundary);
-    if (!first) return;
-    const closed = closeAll(paths, boundary.pause === PAUSE.line ? closingScore : leavingScore);
-    this.offer(closed, { piece, opens: true }, first[0], first[1] + opens(boundary));
+/** Carries the paths that have come this far over one more piece. */
+function advance(scene: Scene, here: Column, there: Column, piece: Piece): void {
+  const { meaning } = piece;
+  const open = (closing: (state: State) => number, state: State) =>
+    there.offer(here.closed(closing), { piece, opens: true }, state, 0);
+  switch (meaning.type) {
+    case "skip":
+      for (const path of here.paths) there.carry(path, piece.score);
+      return;
+    case "heading":
+      if (isLineHeading(meaning.heading)) return open(leavingScore, 0);
+      return open(closingScore, IN_PROSE | (meaning.heading === "notes" ? IN_NOTES : IN_PAYMENT));
+    case "deal":
+      return open(closingScore, IN_PROSE);
+    case "cue":
+      if (meaning.intent === "remove") return open(cuttingInScore, IN_LINE | EXCUSED);
+      return open(cuttingInScore, IN_LINE | CORRECTING | (meaning.certain ? EXCUSED : 0));
+    case "term":
+    case "prose":
+      return digress(here, there, piece, boundaryOf(scene, piece));
+    default:
+      return buildLine(here, there, piece, boundaryOf(scene, piece));
   }
 }
 
@@ -140,6 +92,16 @@ class Search {
  * only the best path into each state of the grammar is kept, so the time grows with the length.
  */
 export function findReadings(scene: Scene): Readings {
-  const end = new Search(scene).run();
+  const { length } = scene.tokens;
+  const columns: (Column | undefined)[] = [Column.first()];
+  for (let at = 0; at < length; at++) {
+    const here = columns[at];
+    if (!here?.paths.length) continue;
+    here.prune();
+    for (const piece of piecesAt(scene, at))
+      advance(scene, here, (columns[piece.to] ??= new Column()), piece);
+    columns[at] = undefined;
+  }
+  const end = (columns[length] as Column).closed(closingScore);
   return { best: stepsOf(end), rivals: rivalsOf(end) };
 }

@@ -1,12 +1,13 @@
 import { afterCorrection } from "../tokens/corrections";
 import type { Speech } from "../numbers/speech";
+import { isListed } from "../tokens/lexicon";
 import { phraseBook, phrasesAt } from "../tokens/patterns";
 import { following, isContent, type Range, tokenAt } from "../tokens/token";
 import { NAME_CUES, SELF_CUES } from "../vocabulary/names";
 import { endOfName, type NameSearch } from "./name-extent";
 import { oddsOfName } from "./name-odds";
 import type { Found } from "./phone";
-import { isFirstName, isPersonal, printName, titleOf } from "./proper-names";
+import { isBusiness, isFirstName, isPersonal, printName, titleOf } from "./proper-names";
 
 const cues = phraseBook([
   [NAME_CUES.sure, 6],
@@ -40,6 +41,11 @@ function candidateAt(
   const couldBeName = isContent(first) || (first.capitalised && isPersonal(first));
   if (!couldBeName || search.taken[from] || search.taken[start] || /\d/.test(first.key))
     return undefined;
+
+  // Most words are everyday ones that nothing marks as a name, and need no closer look.
+  const isMarked =
+    title || first.capitalised || cueWeight >= ENOUGH || isFirstName(first) || isBusiness(first);
+  if (!isMarked && isListed(first) && !search.book.keys.has(first.key)) return undefined;
 
   const name = { from: start, to: endOfName(search, start) };
   const score = cueWeight + oddsOfName(search, name, from);

@@ -15,12 +15,10 @@ export function settleClient(
 ): Pick<VoiceDraft, "client" | "phone" | "address" | "doubts"> {
   const heard = (found: Found<string> | undefined, limit: number): Heard<string> | null =>
     found ? { value: found.value.slice(0, limit), span: spanOf(tokens, found) } : null;
-  const details = {
-    phone: heard(contact.phone, LIMITS.name),
-    address: heard(contact.address, LIMITS.address),
-  };
+  const phone = heard(contact.phone, LIMITS.name);
+  const address = heard(contact.address, LIMITS.address);
   const name = heard(contact.name, LIMITS.name);
-  if (!name) return { client: null, ...details, doubts: [] };
+  if (!name) return { client: null, phone, address, doubts: [] };
 
   const { span } = name;
   const candidates = findClients(book, name.value).slice(0, MOST_CANDIDATES);
@@ -28,7 +26,8 @@ export function settleClient(
   const doubts: Doubt[] = candidates.length > 1 ? [{ type: "whichClient", span, candidates }] : [];
   return {
     client: { value: { name: saved?.name ?? name.value, savedId: saved?.id ?? null }, span },
-    ...details,
+    phone,
+    address,
     doubts,
   };
 }

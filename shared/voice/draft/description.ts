@@ -87,16 +87,17 @@ function unitNamesThing(scene: Scene, wording: readonly Piece[], piece: Piece): 
 }
 
 /** "A sala tem 5 por 4 de forro" is a line for the ceiling: the room only gave the measure. */
-export function withoutSetting(scene: Scene, wording: Piece[]): Piece[] {
+export function withoutSetting(scene: Scene, statement: Statement): Statement {
+  const { wording } = statement;
   const at = wording.findIndex(isQuantity);
   const measure = wording[at];
-  if (!measure || !seamAt(scene, measure.from).lead) return wording;
+  if (!measure || !seamAt(scene, measure.from).lead) return statement;
   const namesThing = wordsIn(scene, wording.slice(at)).some(
     (word) => word.wordClass === "work" || isThing(word),
   );
   return namesThing && !wordsIn(scene, wording.slice(0, at)).some(isAction)
-    ? wording.slice(at)
-    : wording;
+    ? { ...statement, wording: wording.slice(at) }
+    : statement;
 }
 
 /** A line's own words, fit to print: "Fio 2,5 mm". Empty where none were said. */

@@ -47,7 +47,7 @@ export const named = (description: string, words: Token[], kind: ItemKind): Nami
 });
 
 export function entryOf(scene: Scene, said: Statement): Entry {
-  const statement = inPricedUnit({ ...said, wording: withoutSetting(scene, said.wording) });
+  const statement = inPricedUnit(withoutSetting(scene, said));
   const { from, to, quantity, price, basis, wording } = statement;
   const words = wordsIn(scene, wording);
   const unit = unitOf(statement, words);
@@ -63,8 +63,12 @@ export function entryOf(scene: Scene, said: Statement): Entry {
   const counts = said.wording.filter(
     ({ meaning }) => meaning.type === "quantity" && meaning.value > 1,
   );
+  const description = describe(scene, statement);
   return {
-    ...named(describe(scene, statement), words, kindOf(scene, statement, words, unit)),
+    description,
+    terms: termsOf(description),
+    words,
+    kind: kindOf(scene, statement, words, unit),
     from,
     to,
     quantity: quantity?.value ?? basis?.count,

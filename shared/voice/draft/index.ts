@@ -46,24 +46,35 @@ export function writeDraft(
   const rivalDoubts = readings.rivals.flatMap((steps) =>
     rivalDoubt(scene, best, compose(scene, steps, knowledge.priceList, openLines)),
   );
-  const { refused, doubts: dealDoubts, ...deals } = settleDeals(scene, best);
-  const { doubts: clientDoubts, ...client } = settleClient(
-    scene.tokens,
-    contact,
-    knowledge.clients,
-  );
+  const {
+    discount,
+    discountRule,
+    validityDays,
+    refused,
+    doubts: dealDoubts,
+  } = settleDeals(scene, best);
+  const {
+    client,
+    phone,
+    address,
+    doubts: clientDoubts,
+  } = settleClient(scene.tokens, contact, knowledge.clients);
   const passages = findPassages(scene, best.clauses.prose, [...best.unplaced, ...refused]);
   const added = addedLines(best);
   const unsure = [...best.unsure, ...passages.filter(({ stray }) => stray)];
 
   return {
-    ...client,
+    client,
+    phone,
+    address,
     lines: added.map(({ line, priceFromList, entry }) => ({
-      ...line,
       priceFromList,
       span: spanOf(scene.tokens, entry),
+      ...line,
     })),
-    ...deals,
+    discount,
+    discountRule,
+    validityDays,
     ...fileTexts(scene, passages),
     doubts: inOrder([
       ...clientDoubts,

@@ -137,7 +137,9 @@ export class Ledger {
         !said.unit;
       if (dropsUnit && !collectiveOf(tokenAt(this.scene.tokens, count.to - 1)))
         said.unit = last?.unit;
-      this.push({ ...said, ...inherited(this.scene, said, this.entries.slice(-RECENT_LINES)) });
+      this.push(
+        Object.assign(said, inherited(this.scene, said, this.entries.slice(-RECENT_LINES))),
+      );
     }
   }
 

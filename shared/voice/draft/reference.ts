@@ -1,6 +1,8 @@
-import { LIMITS } from "../../model/limits";
 import { countShared, isNear, sizesClash, type Terms } from "../knowledge/terms";
-import type { Entry } from "./entry";
+import { type Entry, isOpen } from "./entry";
+
+/** How many lines back a speaker may point, besides those on the screen. It keeps long texts quick. */
+const MEMORY = 30;
 
 /** How much of what was said a line must have, for the words to mean that line. */
 export const NAMED = { loosely: 0.5, wholly: 1, exactly: 1.25 };
@@ -21,8 +23,8 @@ function likeness(said: Terms, line: Terms): number {
 /** The lines that some words fit best, in the order said. */
 export function linesMeant(entries: readonly Entry[], said: Entry, least: number): Entry[] {
   let [meant, best]: [Entry[], number] = [[], least];
-  // No quote is longer than this, and looking further would make a long text slow.
-  for (const entry of entries.slice(-LIMITS.lines)) {
+  const recent = entries.length - MEMORY;
+  for (const entry of entries.filter((other, at) => at >= recent || isOpen(other))) {
     const fit = entry.removed || entry === said ? 0 : likeness(said.terms, entry.terms);
     if (fit > best) [meant, best] = [[], fit];
     if (fit === best) meant.push(entry);

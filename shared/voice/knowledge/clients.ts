@@ -11,15 +11,19 @@ interface Filed {
 export interface ClientBook {
   bySound: ReadonlyMap<string, readonly Filed[]>;
   soundsByInitial: ReadonlyMap<string, readonly string[]>;
+  /** The words as they are spelled, for a quick look before comparing sounds. */
+  keys: ReadonlySet<string>;
 }
 
 const titles = spreadWords(TITLES);
 const PARTICLE = /^(d[aeo]s?|e|[oa])$/;
 
-function soundsOf(name: string): string[] {
+function keysOf(name: string): string[] {
   const keys = (name.match(/[\p{L}\p{M}\d']+/gu) ?? []).map(keyOf);
-  return keys.filter((key) => !titles.has(key) && !PARTICLE.test(key)).map(soundOf);
+  return keys.filter((key) => !titles.has(key) && !PARTICLE.test(key));
 }
+
+const soundsOf = (name: string) => keysOf(name).map(soundOf);
 
 export function indexClients(clients: readonly SavedClient[]): ClientBook {
   const bySound = new Map<string, Filed[]>();
@@ -31,7 +35,7 @@ export function indexClients(clients: readonly SavedClient[]): ClientBook {
       addTo(bySound, sound, filed);
     }
   }
-  return { bySound, soundsByInitial };
+  return { bySound, soundsByInitial, keys: new Set(clients.flatMap(({ name }) => keysOf(name))) };
 }
 
 /** Whether a saved client's name has this word. */

@@ -53,8 +53,11 @@ export function soundOf(key: string): string {
 /** Whether one word may be a mishearing of the other. Short words must be exact. */
 export function isNear(a: string, b: string): boolean {
   const length = Math.min(a.length, b.length);
-  if (length < 6 || Math.abs(a.length - b.length) > 2) return a === b;
-  return distance(a, b) <= (length < 10 ? 1 : 2);
+  const slips = length < 6 ? 0 : length < 10 ? 1 : 2;
+  if (slips === 0 || Math.abs(a.length - b.length) > slips) return a === b;
+  // One slip cannot spoil both ends, which spares most words the full comparison.
+  const endsAgree = a[1] === b[1] || a[a.length - 2] === b[b.length - 2];
+  return endsAgree && distance(a, b) <= slips;
 }
 
 /** The form under which a word of a description is looked up; none for glue, numbers and units. */

@@ -129,6 +129,8 @@ export function readAmounts(
   const clock = readClock(tokens, start);
   if (clock) return [withCurrency(tokens, { ...clock, marked })];
   return heads
-    .flatMap((head) => readFrom(tokens, numerals, { ...head, marked }))
+    .flatMap((head) =>
+      readFrom(tokens, numerals, { value: head.value, to: head.to, cost: head.cost, marked }),
+    )
     .sort(byLikelihood);
 }

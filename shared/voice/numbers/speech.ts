@@ -19,8 +19,12 @@ export function readSpeech(transcript: string): Speech {
   return { transcript, tokens, numerals, amounts };
 }
 
+const PERCENT_SIGNS = new Set(["%", "porcento", "por"]);
+
 export function percentagesAt({ tokens, numerals }: Speech, from: number): Numeral[] {
-  return (numerals[from] ?? []).flatMap((numeral) => {
+  const readings = numerals[from] ?? [];
+  if (!readings.some(({ to }) => PERCENT_SIGNS.has(following(tokens, to).key))) return [];
+  return readings.flatMap((numeral) => {
     const { key } = following(tokens, numeral.to);
     if (key === "%" || key === "porcento") return [{ ...numeral, to: numeral.to + 1 }];
     const inWords = key === "por" && following(tokens, numeral.to + 1).key === "cento";

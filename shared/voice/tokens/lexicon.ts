@@ -73,7 +73,8 @@ export function classOf(key: string, singular: string, isName = false): WordClas
   if (listed) return isName && key === "sao" ? "unknown" : listed;
   const asNoun = classes.get(singular);
   if (asNoun && NOUN_CLASSES.has(asNoun)) return asNoun;
-  if (classes.get(singular.replace(/^(re|des)/, "")) === "work") return "work";
+  const prefix = singular.startsWith("re") ? 2 : singular.startsWith("des") ? 3 : 0;
+  if (prefix && classes.get(singular.slice(prefix)) === "work") return "work";
   return isName ? "unknown" : classByEnding(singular);
 }
 

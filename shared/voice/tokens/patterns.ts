@@ -106,11 +106,13 @@ function matchSlots(
 
 /** Every pattern of the book that matches at `from`, each with all the optional words it can take. */
 export function phrasesAt<T>(speech: Speech, book: PhraseBook<T>, from: number): Match<T>[] {
-  const startsNumber = (speech.amounts[from]?.length ?? 0) > 0;
-  const byWord = book.get(tokenAt(speech.tokens, from).key) ?? [];
-  const patterns = startsNumber ? [...byWord, ...(book.get(ANY_NUMBER) ?? [])] : byWord;
   const matches: Match<T>[] = [];
-  for (const { slots, meaning } of patterns) {
+  const byWord = book.get(tokenAt(speech.tokens, from).key);
+  const byNumber = speech.amounts[from]?.length ? book.get(ANY_NUMBER) : undefined;
+  if (!byWord && !byNumber) return matches;
+  for (const { slots, meaning } of byWord && byNumber
+    ? [...byWord, ...byNumber]
+    : (byWord ?? byNumber ?? [])) {
     const ending = matchSlots(speech, slots, 0, from, from);
     if (ending) matches.push({ from, to: ending.to, number: ending.number, meaning });
   }

@@ -1,7 +1,8 @@
-import { ABBREVIATIONS, DOTTED } from "../vocabulary/grammar-words";
-import { keyOf, keySet, singularOf } from "./keys";
+import { DOTTED } from "../vocabulary/grammar-words";
+import { keySet } from "./keys";
 import { classOf, compoundsFrom } from "./lexicon";
 import { following, PAUSE, type Token } from "./token";
+import { readWord, wordOf } from "./word";
 
 const TOKEN = new RegExp(
   [
@@ -18,11 +19,7 @@ const TOKEN = new RegExp(
   "giu",
 );
 const LIST_NUMBER = /(?<=^|\n)[ \t]*\d{1,2}(?:\)|[.º°](?=\s)|\s?[-–](?=\s*\p{L}))/gu;
-const LETTER = /^\p{L}/u;
-const CAPITALISED = /^\p{Lu}(?:$|.*\p{Ll})/u;
-const SYMBOL_KEYS: Record<string, string> = { "×": "x", "”": '"', "&": "e", "?": "???" };
 
-const abbreviations = new Map(Object.entries(ABBREVIATIONS).map(([short, full]) => [short, full]));
 const lightVerbs = keySet("fazer botar colocar");
 const dotted = keySet(DOTTED);
 
@@ -35,25 +32,20 @@ function pauseIn(gap: string, afterAbbreviation: boolean): number {
 }
 
 function readToken(said: string, start: number, gap: string, previous?: Token): Token {
-  const saidKey = SYMBOL_KEYS[said.charAt(0)] ?? keyOf(said);
   const glued = previous !== undefined && gap === "";
-  const written = glued && previous.digits ? undefined : abbreviations.get(saidKey);
-  const key = written ? keyOf(written).replace(/ /g, "-") : saidKey;
-  const singular = singularOf(key);
-  const digits = /^\d[\d.,]*$/.test(said);
-  const isWord = key !== "r$" && key !== "x" && (LETTER.test(said) || /^\d|^[+=&]/.test(said));
   const afterAbbreviation =
     previous !== undefined &&
     (dotted.has(previous.key) || previous.text.length > previous.end - previous.start);
   const pause = previous ? pauseIn(gap, afterAbbreviation) : PAUSE.line;
-  const capitalised = CAPITALISED.test(said);
-  // In mid-sentence "Weder" is a name, however much it looks like a verb.
-  const isName = capitalised && pause === PAUSE.none;
+  // The "p" of "4p" abbreviates nothing.
+  const word = glued && previous.digits ? readWord(said, false) : wordOf(said);
+  const { text, key, singular, digits, capitalised } = word;
+  const wordClass = pause === PAUSE.none ? word.classInSentence : word.wordClass;
   return {
-    text: written ?? said,
+    text,
     key,
     singular,
-    wordClass: digits ? "number" : isWord ? classOf(key, singular, isName) : "symbol",
+    wordClass,
     digits,
     capitalised,
     pause,

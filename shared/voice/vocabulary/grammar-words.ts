@@ -57,7 +57,7 @@ export const TALK = `
   indicação indicou vírgula centavo centavos fui fomos ti tu concorrente concorrência causa freguês
   freguesa inquilino escolhe escolher demais feio errado achei acha parece ninguém cadê tanto
   por-causa síndico síndica zelador gerente mãe pai filho filha irmã sogra sogro tia tio primo prima
-  vizinha moça menina menino guria guri mulher pessoal funcionário secretária`;
+  vizinha moça menina menino guria guri mulher pessoal funcionário secretária reais real`;
 
 /** Past and ongoing verbs are told by their endings; these words only look like them. */
 export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";

@@ -95,5 +95,4 @@ export type Topic = keyof typeof TERM_PHRASES;
 export const TERM_WORDS = `
   entrada sinal metade resto restante saldo pix dinheiro boleto débito crédito cheque vista garantia
   prazo desconto validade total final fim início começo término vezes juros dia semana mês ano hoje
-  amanhã sábado domingo segunda terça quarta quinta sexta manhã tarde noite cada reais real
-  pagamento subtotal`;
+  amanhã sábado domingo segunda terça quarta quinta sexta manhã tarde noite cada pagamento subtotal`;

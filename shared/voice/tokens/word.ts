@@ -1,0 +1,53 @@
+import { ABBREVIATIONS } from "../vocabulary/grammar-words";
+import { keyOf, singularOf } from "./keys";
+import { classOf, type WordClass } from "./lexicon";
+import type { Token } from "./token";
+
+/** What can be told of a token from its own letters. */
+interface Word extends Pick<
+  Token,
+  "text" | "key" | "singular" | "wordClass" | "digits" | "capitalised"
+> {
+  /** In mid-sentence "Weder" is a name, however much it looks like a verb. */
+  classInSentence: WordClass;
+}
+
+const abbreviations = new Map(Object.entries(ABBREVIATIONS));
+const SIGNS = new Map(Object.entries({ "×": "x", "”": '"', "&": "e", "?": "???" }));
+const WORDLIKE = /^[\p{L}\d+=&]/u;
+const CAPITALISED = /^\p{Lu}(?:$|.*\p{Ll})/u;
+
+export function readWord(said: string, mayBeAbbreviation: boolean): Word {
+  const saidKey = SIGNS.get(said.charAt(0)) ?? keyOf(said);
+  const written = mayBeAbbreviation ? abbreviations.get(saidKey) : undefined;
+  const key = written ? keyOf(written).replace(/ /g, "-") : saidKey;
+  const singular = singularOf(key);
+  const digits = /^\d[\d.,]*$/.test(said);
+  const capitalised = CAPITALISED.test(said);
+  const isSymbol = key === "r$" || key === "x" || !WORDLIKE.test(said);
+  const classed = (isName: boolean) =>
+    digits ? "number" : isSymbol ? "symbol" : classOf(key, singular, isName);
+  const wordClass = classed(false);
+  return {
+    text: written ?? said,
+    key,
+    singular,
+    wordClass,
+    digits,
+    capitalised,
+    classInSentence: capitalised ? classed(true) : wordClass,
+  };
+}
+
+const MOST_REMEMBERED = 2_000;
+const remembered = new Map<string, Word>();
+
+/** Each partial result repeats the words of the last, so they are read once. */
+export function wordOf(said: string): Word {
+  let word = remembered.get(said);
+  if (!word) {
+    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+    remembered.set(said, (word = readWord(said, true)));
+  }
+  return word;
+}
