@@ -1,4 +1,3 @@
-import compression from "compression";
 import cookieParser from "cookie-parser";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -50,7 +49,6 @@ export function createApp(options: AppOptions): Express {
       crossOriginOpenerPolicy: false,
       strictTransportSecurity: publicUrl?.startsWith("https:") ?? false,
     }),
-    compression(),
     (_request, response, next) => {
       response.setHeader("Cache-Control", "no-store");
       next();

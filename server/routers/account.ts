@@ -1,3 +1,4 @@
+import compression from "compression";
 import { Router } from "express";
 
 import { cardContentSchema } from "@shared/model/card";
@@ -12,7 +13,7 @@ import { bearerToken } from "./session";
 /** The account as a whole, and the records of which it has one. */
 export function accountRouter({ accounts, cards, pull }: Services) {
   return Router()
-    .get("/sync", async (request, response) => {
+    .get("/sync", compression(), async (request, response) => {
       response.json(await pull(response.locals.ownerId, pullSchema.parse(request.query).since));
     })
     .get("/profile", async (_request, response) => {

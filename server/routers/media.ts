@@ -1,3 +1,4 @@
+import compression from "compression";
 import { Router, type Request, type RequestHandler } from "express";
 import multer, { MulterError } from "multer";
 
@@ -39,7 +40,7 @@ export function mediaRouter({ media }: Services, limits: RateLimits) {
       const path = await media.saveReceiptSignature(ownerId, idOf(request), fileOf(request));
       response.json({ path });
     })
-    .get("/media/*path", async (request, response) => {
+    .get("/media/*path", compression(), async (request, response) => {
       if (!mediaPath.safeParse(request.path).success) throw notFound("image");
       const png = await media.read(response.locals.ownerId, request.path);
       if (request.query.as === "dataUri") response.json({ dataUri: dataUriOf(png) });

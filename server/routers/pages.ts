@@ -1,11 +1,13 @@
+import { randomUUID } from "node:crypto";
+
 import type { ErrorRequestHandler, Request, Response } from "express";
 
 import { ERROR_STATUS } from "@shared/sync/replies";
 
 import { ApiError } from "../services/errors";
-import { randomToken } from "../services/secrets";
 import { renderNoticePage, type Notice } from "../templates/notice-page";
 import type { PageContext } from "../templates/page";
+import { gzipPage } from "./page-gzip";
 
 const policy = (nonce: string) =>
   `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'nonce-${nonce}'; ` +
@@ -19,9 +21,12 @@ export function sendPage(
   render: (context: PageContext) => string,
 ): void {
   const language = request.acceptsLanguages("pt", "en") === "en" ? "en" : "pt";
-  const nonce = randomToken();
+  const nonce = randomUUID();
   const page = render({ language, nonce });
-  response.set("Content-Security-Policy", policy(nonce)).type("html").send(page);
+  response.set("Content-Security-Policy", policy(nonce)).type("html");
+  if (request.acceptsEncodings("gzip"))
+    response.set("Content-Encoding", "gzip").send(gzipPage(page, nonce));
+  else response.send(page);
 }
 
 /** Answers a link that leads nowhere with a page instead of JSON. */

@@ -1,3 +1,8 @@
+import { once } from "node:events";
+import { get } from "node:http";
+import { buffer } from "node:stream/consumers";
+import { gunzipSync } from "node:zlib";
+
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { NOW, sampleUser } from "@shared/testing/samples";
@@ -153,6 +158,20 @@ describe("a public quote", () => {
       const page = await server.browser().get(`/q/${token}`);
       expect([page.status, page.body.slice(0, 15)]).toEqual([404, "<!doctype html>"]);
       expect((await server.browser().post(`/public/quotes/${token}/view`)).status).toBe(404);
+    }
+  });
+
+  it("is the same page gzipped, in under 30 kB", async () => {
+    const { page } = await sending({ pixEnabled: true, notes: "Ação ⚡" });
+    async function fetched(path, encoding) {
+      const request = get(server.url + path, { headers: { "Accept-Encoding": encoding } });
+      return buffer((await once(request, "response"))[0]);
+    }
+    const withoutNonces = (bytes) => bytes.toString().replace(/nonce="[^"]+"/g, "");
+    for (const path of [page, "/q/none"]) {
+      const [packed, plain] = [await fetched(path, "gzip"), await fetched(path, "identity")];
+      expect(withoutNonces(gunzipSync(packed))).toBe(withoutNonces(plain));
+      expect(packed.length).toBeLessThan(30_000);
     }
   });
 

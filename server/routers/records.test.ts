@@ -5,8 +5,15 @@ import { describe, expect, it } from "vitest";
 import { sampleLine } from "@shared/testing/samples";
 
 import { PAGE_RECORDS } from "../services/pull";
-import { aClient, aPrice, aReceipt, draftQuote, furnished } from "../testing/provider";
-import { serverForTests, stored } from "../testing/provider";
+import {
+  aClient,
+  aPrice,
+  aReceipt,
+  draftQuote,
+  furnished,
+  serverForTests,
+  stored,
+} from "../testing/provider";
 
 const server = serverForTests();
 

@@ -1,3 +1,4 @@
+import compression from "compression";
 import express, { Router } from "express";
 import { contentSecurityPolicy } from "helmet";
 
@@ -30,7 +31,7 @@ export function webAppRouter(folder: string) {
     },
   });
   return Router()
-    .use(policy, files)
+    .use(policy, compression(), files)
     .get("/{*page}", (request, response, next) => {
       if (!request.headers.accept?.includes("text/html")) return next();
       response.set("Cache-Control", "no-cache").sendFile("index.html", { root: folder });

@@ -26,7 +26,7 @@ export async function bundleServers(entryPoints: string[]) {
 
   function launch(name: string, env: Record<string, string>) {
     const child = spawn(process.execPath, [`${outdir}/${name}.mjs`], {
-      env: { PORT: "0", ...env },
+      env: { NODE_ENV: "production", PORT: "0", ...env },
     });
     let output = "";
     const ended = once(child, "close").then(([code]) => ({ code: code as number | null, output }));

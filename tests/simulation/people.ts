@@ -11,7 +11,7 @@ const PROVIDER_HABITS = {
   create: 3,
   edit: 9,
   send: 7,
-  withdraw: 1,
+  withdraw: 3,
   pay: 2,
   pix: 2,
   receipt: 2,

@@ -71,7 +71,7 @@ async function simulate(seed: number) {
 
   network.hold();
   for (let step = 0; step < STEPS; step++) {
-    const odds = { network: 26, provider: 7, client: 3, poll: 3, signal: 1, crash: 2 };
+    const odds = { network: 26, provider: 7, client: 5, poll: 3, signal: 1, crash: 2 };
     await events[dice.weighted(odds)](dice.pick(phones));
     await idle();
   }
