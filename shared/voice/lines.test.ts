@@ -47,7 +47,7 @@ describe("a line", () => {
     ["1h30 de mão de obra a 80/h", "Mão de obra: 1.5 h x 80"],
     ["cobro 25 o metro e são 40 metros de reboco", "Reboco: 40 m² x 25"],
     ["2 discos 260 os dois", "Discos: 2 un x 130"],
-    ["3 tomadas 100 reais no total", "Tomadas (3 un): 1 un x 100"],
+    ["3 tomadas 100 reais no total", "3x Tomadas: 1 un x 100"],
     ["instalação de 4 câmeras e 1 DVR 500 tudo", "Instalação de 4 câmeras e 1 DVR: 1 un x 500"],
     ["TROCA DE OLEO 50,00", "Troca de óleo: 1 un x 50"],
   ])("%s", (said, line) => {
@@ -70,7 +70,7 @@ describe("several lines with no commas", () => {
     ["150 pra cortar a grama 80 pra podar", "Cortar a grama: 1 un x 150; Podar: 1 un x 80"],
     [
       "instalar o cooktop 100 a coifa 180",
-      "Instalar o cooktop: 1 un x 100; Instalar coifa: 1 un x 180",
+      "Instalar o cooktop: 1 un x 100; Instalar a coifa: 1 un x 180",
     ],
     ["10 m de fio 2,5 a 3 reais e 20 de 1,5 a 2 reais", "Fio 2,5: 10 m x 3; Fio 1,5: 20 m x 2"],
     ["Gol 2012 do Wanderson pastilha 120", "Pastilha: 1 un x 120"],
@@ -82,7 +82,7 @@ describe("corrections", () => {
     ["troca de torneira 80 não 90", "Troca de torneira: 1 un x 90"],
     ["3 tomadas a 30 cada não na verdade são quatro", "Tomadas: 4 un x 30"],
     ["três não quatro tomadas a 30", "Tomadas: 4 un x 30"],
-    ["troca da torneira não do sifão 60", "Troca de sifão: 1 un x 60"],
+    ["troca da torneira não do sifão 60", "Troca do sifão: 1 un x 60"],
     [
       "motor 1200 instalação 500 aliás o motor é 1400",
       "Motor: 1 un x 1400; Instalação: 1 un x 500",

@@ -87,7 +87,7 @@ const OPENING: Rule<Boundary>[] = [
   // What came before the client's name was a title: "a edícula do seu Norberto".
   [0.8, (b) => b.contact && isContent(b.previous) && b.previous.wordClass !== "verb"],
   [0, (b) => b.lead || b.contact],
-  [-4, (b) => b.previous.wordClass === "verb"],
+  [-4, (b) => b.previous.wordClass === "verb" && b.meaning.type !== "price"],
   [0, (b) => b.article],
   [-1, (b) => b.previous.wordClass === "number" && isPlural(b.token)],
   [0, (b) => !isContent(b.previous)],
@@ -157,6 +157,7 @@ const countsNext = ({ meaning, next }: Boundary) =>
 const isGoods = ({ meaning }: Boundary) =>
   meaning.type === "quantity" && !!meaning.unit && PACKAGING_UNITS.includes(meaning.unit);
 const isObject = (b: Boundary) =>
+  (!isAction(b.next) || b.previous.wordClass === "verb" || b.preposition !== "") &&
   ((isAction(b.previous) && !(isGoods(b) && b.previous.wordClass === "work")) ||
     (b.preposition !== "" && b.preposition !== "com" && !b.link)) &&
   b.pause === PAUSE.none &&
@@ -199,8 +200,8 @@ const AFTER_PRICE: Rule<Boundary>[] = [
   [-4, isTermWord],
   // "25 o metro e são 40 metros".
   [-0.5, (b) => b.lead && b.meaning.type === "quantity"],
-  [-4, (b) => b.link],
-  [-1.5, (b) => !b.preposition && !b.article],
+  [-4, (b) => b.link || b.preposition === "com" || b.preposition === "sem"],
+  [-1.5, (b) => (!b.preposition && !b.article) || b.preposition === "na" || b.preposition === "no"],
 ];
 
 /** The piece as what a price, said first, is for: "80 pra podar". */

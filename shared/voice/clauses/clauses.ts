@@ -9,6 +9,7 @@ import {
   type Piece,
   type Price,
   type PriceBasis,
+  printedAs,
   type Quantity,
 } from "./piece";
 
@@ -39,15 +40,25 @@ export interface Clauses {
   deals: (Range & { deal: Deal })[];
 }
 
+function countAsWording(piece: Piece): Piece {
+  const { meaning } = piece;
+  return meaning.type === "quantity" && meaning.value > 1
+    ? printedAs(piece, String(meaning.value))
+    : piece;
+}
+
 function addTo(statement: Statement, piece: Piece): void {
   const { meaning } = piece;
   statement.to = piece.to;
   switch (meaning.type) {
-    case "quantity":
+    case "quantity": {
       // "Dois ajudantes, três diárias" is six.
-      statement.quantity = { ...meaning, value: meaning.value * (statement.quantity?.value ?? 1) };
+      const count = meaning.overall ? 1 : (statement.quantity?.value ?? 1);
+      if (meaning.overall) statement.wording = statement.wording.map(countAsWording);
+      statement.quantity = count === 1 ? meaning : { ...meaning, value: meaning.value * count };
       statement.wording.push(piece);
       break;
+    }
     case "word":
     case "size":
       statement.wording.push(piece);

@@ -126,7 +126,7 @@ function counting(state: State, next: State, said: Quantity, boundary: Boundary)
   const measures =
     !has(state, MEASURED | PRICED) &&
     has(state, DESCRIBED) &&
-    (isTime || (said.unit === "m²" && !has(state, SEVERAL)));
+    (isTime || said.overall || (said.unit === "m²" && !has(state, SEVERAL)));
   if (has(state, COUNTED) && !measures) return undefined;
 
   const flags =

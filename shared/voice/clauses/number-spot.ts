@@ -21,6 +21,8 @@ export interface NumberSpot extends Numeral {
   sizeUnit: string | undefined;
   /** The thing just named comes in this size. */
   usual: boolean;
+  /** An entry of the price list is named straight after it. */
+  beforeListed: boolean;
 }
 
 const sizeUnits = spreadWords(SIZE_UNITS);
@@ -32,13 +34,13 @@ export const NAME_REACH = 4;
 
 const isYear = (value: number) => value >= 1_960 && value <= 2_040;
 
-function sizeUnitOf(word: Token): string | undefined {
+function sizeUnitOf(word: Token, usual: boolean): string | undefined {
   if (word.text === "A" || (word.key === "a" && word.glued)) return "A";
-  if (word.text === "ah" && !word.glued) return undefined;
+  if (word.text === "ah" && !word.glued && !usual) return undefined;
   return sizeUnits.get(word.singular) ?? (sizeWords.has(word.singular) ? word.text : undefined);
 }
 
-export function isUsualSize(tokens: readonly Token[], from: number, value: number): boolean {
+function isUsualSize(tokens: readonly Token[], from: number, value: number): boolean {
   for (let at = from - 1; at >= from - NAME_REACH; at--) {
     const token = tokenAt(tokens, at);
     if (tokenAt(tokens, at + 1).pause > PAUSE.comma) break;
@@ -53,6 +55,7 @@ export function isUsualSize(tokens: readonly Token[], from: number, value: numbe
 export function spotOf(scene: Scene, from: number, { value, to, cost }: Numeral): NumberSpot {
   const { tokens } = scene;
   const next = following(tokens, to);
+  const usual = isUsualSize(tokens, from, value);
   return {
     value,
     to,
@@ -65,8 +68,9 @@ export function spotOf(scene: Scene, from: number, { value, to, cost }: Numeral)
     next,
     whole: Number.isInteger(value),
     unit: next.key ? unitAt(tokens, to) : undefined,
-    sizeUnit: sizeUnitOf(next),
-    usual: isUsualSize(tokens, from, value),
+    sizeUnit: sizeUnitOf(next, usual),
+    usual,
+    beforeListed: next.key !== "" && scene.mentions[to] === "starts",
   };
 }
 

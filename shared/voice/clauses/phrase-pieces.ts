@@ -1,5 +1,5 @@
 import { phraseBook, phrasesAt } from "../tokens/patterns";
-import { following, isGlue, PAUSE, tokenAt } from "../tokens/token";
+import { following, isGlue, isThing, PAUSE, type Token, tokenAt } from "../tokens/token";
 import { DUE_LEADS, MATERIAL_ADJECTIVES, NEGATED } from "../vocabulary/markers";
 import * as phrases from "../vocabulary/phrases";
 import { TERM_PHRASES, type Topic } from "../vocabulary/terms";
@@ -49,6 +49,10 @@ const term =
   (match, scene) => {
     // "No início" and "quando terminar" date a payment; "começo segunda" is the schedule.
     const { preposition, previous } = seamAt(scene, match.from);
+    // "Válvula de entrada" and "amplificador de sinal" ask for no money down.
+    const namesThing =
+      preposition === "de" && (isThing(previous) || scene.mentions[match.from] === "inside");
+    if (said === "payment" && namesThing && !match.number) return undefined;
     const isDue =
       preposition !== "" ||
       DUE_LEADS.has(previous.key) ||
@@ -70,9 +74,11 @@ const document =
     return scored({ ...match, to }, WEIGHT.document, { type: "term", topic });
   };
 
+const isNegated = (word: Token) => NEGATED.has(word.key) || word.wordClass === "unknown";
+
 /** "Não, são quatro" corrects; "não pode molhar" only says no. */
 const denial: Reader = (match, { tokens }) =>
-  NEGATED.has(following(tokens, match.to).key)
+  isNegated(following(tokens, match.to))
     ? undefined
     : scored(match, WEIGHT.denial, { type: "cue", intent: "correct", certain: false });
 

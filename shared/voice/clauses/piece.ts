@@ -23,6 +23,8 @@ export interface Quantity {
   unit?: Unit;
   /** The unit's word, where the description may need it: "8 pontos de tomada". */
   noun?: string;
+  /** It measures all the things counted before it: "3 quartos, 45 m²". */
+  overall?: boolean;
   /** It counts the word after it, so the line cannot end here. */
   awaitsNoun?: boolean;
 }
@@ -40,6 +42,8 @@ export interface Price {
   type: "price";
   cents: number;
   basis?: Basis;
+  /** "Três por cem" is likelier a total, though not surely. */
+  leansToTotal?: boolean;
   /** Said with "reais" or the like, so it cannot be a quantity. */
   marked: boolean;
 }
@@ -92,3 +96,9 @@ export const skip = (from: number, to: number, score = 0): Piece =>
 
 export const prose = (from: number, to: number, score: number, stray = false): Piece =>
   pieceOf(from, to, score, { type: "prose", stray });
+
+/** A piece that is to be printed in the description as this text. */
+export const printedAs = (piece: Piece, text: string): Piece => ({
+  ...piece,
+  meaning: { type: "size", text },
+});

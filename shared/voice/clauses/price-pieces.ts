@@ -68,9 +68,17 @@ export function pricesAt(scene: Scene, from: number): Piece[] {
       score = sumOf(UNMARKED, spot) + (prefixed ? PREFIXED.unmarked : sumOf(BARE, spot));
     }
     // "Cinco tomadas de 12 reais" says what one costs.
+    const thing = tokenAt(tokens, from - 2);
     const isTag =
-      marked && tokenAt(tokens, from - 1).key === "de" && isContent(tokenAt(tokens, from - 2));
+      tokenAt(tokens, from - 1).key === "de" &&
+      (marked ? isContent(thing) : thing.singular === "diaria");
     const basis = isTag ? "each" : PREFIXES.get(key);
-    return pieceOf(from, to, score - cost, { type: "price", cents: centsOf(value), basis, marked });
+    return pieceOf(from, to, score - cost, {
+      type: "price",
+      cents: centsOf(value),
+      basis,
+      marked,
+      leansToTotal: key === "por",
+    });
   });
 }

@@ -3,7 +3,7 @@ import { collectiveOf, unitAt, unitOf } from "../numbers/units";
 import { firstOf, otherwise, type Rule, sumOf } from "../rules";
 import { keySet } from "../tokens/keys";
 import { following, isAction, isContent, isPlural } from "../tokens/token";
-import { COUNT_LEADS, SMALLER_UNITS, TIME_LEADS } from "../vocabulary/markers";
+import { COUNT_LEADS, PERIOD_OWNERS, SMALLER_UNITS, TIME_LEADS } from "../vocabulary/markers";
 import { COUNTERS, SELF_NAMING_UNITS } from "../vocabulary/measures";
 import { repeatsNoun } from "./basis-pieces";
 import { isArticle, type NumberSpot } from "./number-spot";
@@ -15,6 +15,7 @@ const counters = keySet(COUNTERS);
 const WEIGHT = {
   collective: 4,
   times: 2.5,
+  timesPrice: 0.5,
   andAHalf: 1,
   halfOfAnother: -2,
   smallerUnit: 0.5,
@@ -33,7 +34,7 @@ const WITH_UNIT: Rule<NumberSpot>[] = [
   [-2, isPeriod],
   [
     -3,
-    (n) => isPeriod(n) && (TIME_LEADS.has(n.before.key) || n.seam.previous.wordClass === "term"),
+    (n) => isPeriod(n) && (TIME_LEADS.has(n.before.key) || PERIOD_OWNERS.has(n.seam.previous.key)),
   ],
   [
     1.5,
@@ -60,6 +61,7 @@ const BARE: Rule<NumberSpot>[] = [
   [-1, (n) => !!n.sizeUnit && n.next.wordClass === "unknown"],
   [2, (n) => isPlural(n.next) && n.value >= 2],
   [1, (n) => isContent(n.next) && n.value === 1],
+  [1, (n) => n.beforeListed && n.value <= 20 && n.next.wordClass !== "verb"],
   [0, (n) => isContent(n.next) && n.value <= 20 && n.next.wordClass !== "verb"],
   [-2, (n) => isContent(n.next)],
   [0, (n) => isArticle(n) && n.next.key === "de"],
@@ -100,7 +102,16 @@ function withUnit({ tokens, numerals }: Scene, spot: NumberSpot): Piece[] {
   const score = sumOf(WITH_UNIT, spot);
   const isSelfNaming = SELF_NAMING_UNITS.includes(unit) || next.singular === "peca";
   const noun = isSelfNaming ? (next.singular === "dia" ? "diárias" : next.text) : undefined;
-  const pieces = after.glued && after.digits ? [] : [quantity(spot, to, score, { unit, noun })];
+  const pieces =
+    after.glued && after.digits
+      ? []
+      : [
+          quantity(spot, to, score, {
+            unit,
+            noun,
+            overall: unit === "m²" && spot.before.key !== "de",
+          }),
+        ];
 
   if (andAHalf(tokens, to)) {
     const isAnother = unitAt(tokens, to + 2) ?? collectiveOf(following(tokens, to + 2));
@@ -117,11 +128,15 @@ function withUnit({ tokens, numerals }: Scene, spot: NumberSpot): Piece[] {
   return pieces;
 }
 
-const ECHO_REACH = 8;
+const ECHO_REACH = 10;
 
 /** "40 metros de parede e 12 de teto" leaves out the unit that it has just said. */
-function echoesUnit({ tokens }: Scene, { from, to, next, seam }: NumberSpot): boolean {
-  if (next.key !== "de" || !seam.link || following(tokens, to + 1).wordClass === "labour")
+function echoesUnit({ tokens, mentions }: Scene, { from, to, next, seam }: NumberSpot): boolean {
+  if (
+    next.key !== "de" ||
+    !(seam.link || mentions[to + 1]) ||
+    following(tokens, to + 1).wordClass === "labour"
+  )
     return false;
   const recent = tokens.slice(Math.max(0, from - ECHO_REACH), from);
   return recent.some(
@@ -138,7 +153,15 @@ function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
   if (next.key === "x") {
     const thing = following(scene.tokens, to + 1);
     const isOfThing = isContent(thing) && thing.wordClass !== "term";
-    return [quantity(spot, to + (next.glued || isOfThing ? 1 : 0), isOfThing ? WEIGHT.times : 0)];
+    // In "4x 45,00" the "x" is left for the price.
+    const price = scene.amounts[to + 1]?.[0];
+    if (
+      price &&
+      (price.marked || price.value > 12 || /,\d\d$/.test(following(scene.tokens, to + 1).text)) &&
+      spot.whole
+    )
+      return [quantity(spot, to, WEIGHT.timesPrice)];
+    return [quantity(spot, to + 1, isOfThing ? WEIGHT.times : 0)];
   }
   if (value === 0 || next.glued) return [];
 
@@ -147,7 +170,9 @@ function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
     : firstOf(BARE, spot) + sumOf(UNLIKELY_COUNT, spot);
   const pieces = [quantity(spot, to, score, { awaitsNoun: isContent(next) })];
   // "Limpeza de piscina, quatro visitas": the noun counts the job, and is no part of its name.
-  const onlyCounts = counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to));
+  const onlyCounts =
+    following(scene.tokens, to + 1).key !== "de" &&
+    (counters.has(next.singular) || (isPlural(next) && repeatsNoun(scene, to)));
   if (onlyCounts && !isAction(seam.previous) && !TIME_LEADS.has(spot.before.key)) {
     pieces.push(quantity(spot, to + 1, score + WEIGHT.counter));
   }

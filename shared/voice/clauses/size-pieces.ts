@@ -15,7 +15,7 @@ const denominators = valueByWord(DENOMINATORS, Number);
 
 const WEIGHT = {
   withUnit: 3,
-  withUnitAfterLink: 0.5,
+  withUnitInList: 0.5,
   parts: 2,
   hangingParts: 3,
   fraction: 3.2,
@@ -76,8 +76,10 @@ export function sizesOf(scene: Scene, spot: NumberSpot): Piece[] {
   const agrees = value > 1 === isPlural(next);
 
   if (sizeUnit && (agrees || !sizeNouns.has(next.singular))) {
+    const startsItem =
+      seam.link || (isThing(next) && (seam.pause > PAUSE.none || spot.beforeListed));
     const space = /^["°d]$/.test(next.key) ? "" : " ";
-    add(to + 1, seam.link ? WEIGHT.withUnitAfterLink : WEIGHT.withUnit, number + space + sizeUnit);
+    add(to + 1, startsItem ? WEIGHT.withUnitInList : WEIGHT.withUnit, number + space + sizeUnit);
     if (sizeUnit === "pol." && andAHalf(scene.tokens, to + 1))
       add(to + 3, WEIGHT.fraction, `${number} 1/2 pol.`);
   } else if (unit && MEASURING_UNITS.includes(unit)) {

@@ -39,9 +39,17 @@ function fitOf(scene: Scene, at: number): Fit {
   const unit = unitOf(token);
   if (unit && MEASURING_UNITS.includes(unit)) return FIT.strayUnit;
   if (token.capitalised && token.wordClass === "unknown" && isFirstName(token)) return FIT.person;
+  // The "gela" of "não gela".
+  if (
+    token.wordClass === "unknown" &&
+    following(scene.tokens, at) === token &&
+    tokenAt(scene.tokens, at - 1).key === "nao"
+  )
+    return FIT.subject;
   if (isThing(token) && isLeftToClient(scene, at)) return FIT.subject;
   if (token.wordClass === "work" && scene.mentions[at] && !scene.seams[at]?.preposition)
     return FIT.listedWork;
+  if (token.wordClass === "term" && scene.mentions[at] === "inside") return FIT.other;
   return BY_CLASS[token.wordClass] ?? FIT.other;
 }
 

@@ -13,6 +13,7 @@ import {
   tokenAt,
 } from "../tokens/token";
 import { ADDRESS_CUES, ADDRESS_PARTS, PHONE_CUES, STREETS } from "../vocabulary/names";
+import { NAME_OPENERS } from "../vocabulary/markers";
 import { HEADINGS } from "../vocabulary/phrases";
 import type { Found } from "./phone";
 import { capitalise, isFirstName, isParticle, printName } from "./proper-names";
@@ -43,6 +44,7 @@ function endOfName({ tokens, numerals }: Speech, from: number): number {
   let to = from;
   // "Rua Sete de Setembro", "rua 25 de Março", "rua 7".
   const number = numerals[from]?.[0];
+  if (number && isCurrency(following(tokens, number.to))) return from;
   if (number) to = number.to;
   const capitals = tokens
     .slice(from, from + 3)
@@ -54,6 +56,7 @@ function endOfName({ tokens, numerals }: Speech, from: number): number {
         : following(tokens, at);
     if (isParticle(token)) continue;
     if (keywords.has(token.key) || (at > from && parts.has(token.key) && !token.capitalised)) break;
+    if (!capitals && NAME_OPENERS.has(token.key)) continue;
     const isFirst = to === from;
     const fits = capitals
       ? token.capitalised && token.wordClass !== "symbol"
@@ -144,7 +147,11 @@ function readAddress(speech: Speech, from: number, start: number): Found<string>
 function namesStreet(street: Token, next: Token, before: Token): boolean {
   if (!streets.has(street.key)) return false;
   if (street.key.length <= 2 && street.key !== "av")
-    return next.capitalised && next.wordClass === "unknown" && before.key !== "de";
+    return (
+      (next.capitalised || next.start > street.end + 1) &&
+      next.wordClass === "unknown" &&
+      before.key !== "de"
+    );
   return next.capitalised
     ? next.key !== "r$"
     : !isAction(next) && (next.wordClass !== "number" || before.key !== "da");

@@ -38,7 +38,10 @@ function candidateAt(
   const title = titleOf(tokenAt(tokens, afterCue));
   const start = afterCue + (title ? 1 : 0);
   const first = tokenAt(tokens, start);
-  const couldBeName = isContent(first) || (first.capitalised && isPersonal(first));
+  const couldBeName =
+    isContent(first) ||
+    (first.capitalised && isPersonal(first)) ||
+    (first.wordClass === "talk" && !isListed(first) && !!title);
   if (!couldBeName || search.taken[from] || search.taken[start] || /\d/.test(first.key))
     return undefined;
 

@@ -27,6 +27,10 @@ interface Name {
   titled: boolean;
   /** Nothing of substance was said before it. */
   opening: boolean;
+  /** The text gives names no capitals, so their lack says nothing. */
+  uncased: boolean;
+  /** Its cue hangs from no thing: "é pro leomar", not "bucha pro drywall". */
+  apart: boolean;
   alone: boolean;
   beforeDetails: boolean;
   beforeLine: boolean;
@@ -59,6 +63,21 @@ const SURROUNDINGS: Rule<Name>[] = [
     (n) => n.opening && n.beforeLine && (n.first.wordClass === "unknown" || isBusiness(n.first)),
   ],
   [2, (n) => n.beforeDetails && !n.common],
+  [
+    1.5,
+    (n) =>
+      n.uncased &&
+      !n.first.capitalised &&
+      n.first.wordClass === "unknown" &&
+      (n.apart || n.opening),
+  ],
+  [
+    1.5,
+    (n) =>
+      n.uncased && !n.first.capitalised && n.first.wordClass === "unknown" && n.opening && n.alone,
+  ],
+  [1.5, (n) => n.uncased && isBusiness(n.first) && !!n.last && n.first.wordClass !== "place"],
+  [1.5, (n) => n.uncased && isFirstName(n.first) && !!n.last && isPersonal(n.last)],
 ];
 
 /** Whether a whole line starts here, so that the word before cannot be part of it. */
@@ -71,6 +90,7 @@ function startsLine({ tokens, numerals }: Speech, at: number): boolean {
 }
 
 const OPENING_WORDS = 6;
+const CASE_SAMPLE = 60;
 
 /** How much the words themselves, cue aside, look like the client's name. */
 export function oddsOfName(
@@ -82,8 +102,14 @@ export function oddsOfName(
   const first = tokenAt(tokens, from);
   const last = to > from + 1 ? tokenAt(tokens, to - 1) : undefined;
   // "Rudimar" only ends like a verb.
+  const titled = from > cueFrom && titleOf(tokenAt(tokens, from - 1)) !== undefined;
   const onlySeemsCommon =
-    !isListed(first) && (first.capitalised || isFirstName(first) || isSavedWord(book, first.key));
+    !isListed(first) &&
+    (first.capitalised ||
+      titled ||
+      tokenAt(tokens, from - 1).key === "cliente" ||
+      isFirstName(first) ||
+      isSavedWord(book, first.key));
   const isSavedName = last !== undefined && inOneName(book, first.key, last.key);
   const common = first.wordClass !== "unknown" && !onlySeemsCommon && !isSavedName;
   const name = {
@@ -91,7 +117,13 @@ export function oddsOfName(
     last,
     common,
     saved: last ? isSavedName : !common && isSavedWord(book, first.key),
-    titled: from > cueFrom && titleOf(tokenAt(tokens, from - 1)) !== undefined,
+    titled,
+    uncased: !speech.tokens
+      .slice(1, CASE_SAMPLE)
+      .some(({ capitalised, pause }) => capitalised && pause < PAUSE.stop),
+    apart:
+      cueFrom < from &&
+      (!isContent(tokenAt(tokens, cueFrom - 1)) || tokenAt(tokens, cueFrom).pause > PAUSE.none),
     opening:
       cueFrom < OPENING_WORDS &&
       !tokens.slice(0, cueFrom).some((token) => isContent(token) || token.wordClass === "number"),

@@ -72,8 +72,12 @@ export function settleDeals(scene: Scene, { clauses, lines }: Composition): Sett
     doubts: [],
     refused: [],
   };
-  const lastSum = clauses.deals.findLast(({ deal }) => deal.type === "sum")?.deal;
-  if (lastSum?.type === "sum") answerBySum(lines, lastSum.cents);
+  for (const { deal, from } of clauses.deals) {
+    if (deal.type !== "sum") continue;
+    const soFar = lines.filter(({ entry }) => entry.from < from);
+    answerBySum(soFar.slice(-1), deal.cents);
+    answerBySum(soFar, deal.cents);
+  }
   const subtotal = sumOf(lines);
 
   for (const said of clauses.deals) {

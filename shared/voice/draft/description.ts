@@ -1,12 +1,12 @@
 import type { Statement } from "../clauses/clauses";
-import type { Piece } from "../clauses/piece";
+import { type Piece, printedAs } from "../clauses/piece";
 import { type Scene, seamAt } from "../clauses/scene";
 import { capitalise } from "../contact/proper-names";
 import { spellingOf } from "../tokens/lexicon";
 import { isAction, isGlue, isThing, PAUSE, type Token, tokenAt } from "../tokens/token";
 import { ACRONYMS, PURPOSE } from "../vocabulary/markers";
 import { NAMING_UNITS } from "../vocabulary/measures";
-import { isQuantity, printedAs, wordsIn } from "./wording";
+import { isQuantity, wordsIn } from "./wording";
 
 /** The glue that a description keeps besides articles and prepositions, and how it is printed. */
 const PRINTED_GLUE = new Map(

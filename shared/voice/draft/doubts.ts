@@ -1,5 +1,6 @@
 import { type Scene, seamAt } from "../clauses/scene";
-import { PAUSE, type Range, spanOf, tokenAt } from "../tokens/token";
+import { cardinalOf } from "../numbers/cardinals";
+import { following, PAUSE, type Range, spanOf, tokenAt } from "../tokens/token";
 import type { Doubt, LineValues } from "../types";
 import { CONDITIONS } from "../vocabulary/markers";
 import type { Composition } from "./compose";
@@ -24,6 +25,15 @@ export const unclear = ({ tokens }: Scene, range: Range): Doubt => ({
   type: "unclear",
   span: spanOf(tokens, range),
 });
+
+/** "Trezentos e vinte cinco metros" is 320 and 5, unless it was 300 and 25. */
+function mayRunOn({ tokens }: Scene, { to }: Range): boolean {
+  const [hundreds = 0, , tens = 0] = [to - 3, to - 2, to - 1].map((at) =>
+    cardinalOf(tokenAt(tokens, at)),
+  );
+  const units = cardinalOf(following(tokens, to)) ?? 0;
+  return hundreds >= 200 && tens >= 20 && tens < 100 && units > 1 && units < 10;
+}
 
 function isShaky(
   scene: Scene,
@@ -54,7 +64,16 @@ function isShaky(
   const isConditional =
     CONDITIONS.has(seamAt(scene, entry.from).previous.key) &&
     seamAt(scene, entry.from).pause < PAUSE.stop;
-  return entry.shaky || loose || isConditional || isOption || mayShare || lacksMeasure || otherUnit;
+  return (
+    entry.shaky ||
+    mayRunOn(scene, entry) ||
+    loose ||
+    isConditional ||
+    isOption ||
+    mayShare ||
+    lacksMeasure ||
+    otherUnit
+  );
 }
 
 /** The questions that the new lines raise by themselves. */

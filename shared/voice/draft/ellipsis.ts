@@ -1,6 +1,6 @@
 import { type Scene, seamAt } from "../clauses/scene";
 import { termsOf } from "../knowledge/terms";
-import { isAction } from "../tokens/token";
+import { isAction, tokenAt } from "../tokens/token";
 import { TENDING_VERBS } from "../vocabulary/actions";
 import { WORKED_ON } from "../vocabulary/markers";
 import { type Entry, named, type Naming } from "./entry";
@@ -21,14 +21,14 @@ function after(opening: string, entry: Entry, before: Entry): Naming {
 }
 
 /** The thing of one line with the work of another: "troca da torneira, não, do sifão". */
-export function withWorkOf(before: Entry, entry: Entry): Naming {
+export function withWorkOf({ tokens }: Scene, before: Entry, entry: Entry): Naming {
   const [work] = before.words;
   if (!work || !isAction(work) || entry.words.some(isAction)) return entry;
-  return after(
-    `${before.description.split(" ")[0]}${work.wordClass === "verb" ? "" : " de"}`,
-    entry,
-    before,
-  );
+  const glue = tokenAt(tokens, tokens.indexOf(entry.words[0] ?? work, entry.from) - 1);
+  const isVerb = work.wordClass === "verb";
+  const joint =
+    glue.wordClass === (isVerb ? "article" : "preposition") ? glue.text : isVerb ? "" : "de";
+  return after(`${before.description.split(" ")[0]} ${joint}`.trim(), entry, before);
 }
 
 /** A line that names only a thing may be more of the service before it, or a thing sold. */
@@ -42,7 +42,7 @@ function continuing(scene: Scene, entry: Entry, before: Entry, tends: boolean): 
   // "Instalar o cooktop 100, a coifa 180".
   const isObject =
     before.words[0]?.wordClass === "verb" && seamAt(scene, entry.from).article && !entry.unit;
-  if (isWorkedOn && !isSold && isObject) return withWorkOf(before, entry);
+  if (isWorkedOn && !isSold && isObject) return withWorkOf(scene, before, entry);
 
   const hasPlace = entry.words.some(({ wordClass }) => wordClass === "place");
   const isService =

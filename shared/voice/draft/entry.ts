@@ -27,6 +27,7 @@ export interface Entry extends Naming, Range {
   basis: Basis | undefined;
   /** What a size in its description measures. */
   measure?: Size["measure"];
+  leansToTotal?: boolean;
   /** The price came with "reais" or the like. */
   marked: boolean;
   priceToCome: boolean;
@@ -47,7 +48,7 @@ export const named = (description: string, words: Token[], kind: ItemKind): Nami
 });
 
 export function entryOf(scene: Scene, said: Statement): Entry {
-  const statement = inPricedUnit(withoutSetting(scene, said));
+  const statement = inPricedUnit(withoutSetting(scene, said), wordsIn(scene, said.wording)[0]);
   const { from, to, quantity, price, basis, wording } = statement;
   const words = wordsIn(scene, wording);
   const unit = unitOf(statement, words);
@@ -78,6 +79,7 @@ export function entryOf(scene: Scene, said: Statement): Entry {
     measure: wording
       .flatMap(({ meaning }) => (meaning.type === "size" && meaning.measure) || [])
       .pop(),
+    leansToTotal: price?.leansToTotal,
     marked: price?.marked ?? false,
     priceToCome: statement.priceToCome,
     announced: statement.heading?.direct ?? false,

@@ -28,6 +28,7 @@ const isLabour = (word: Token) => word.wordClass === "labour";
 /** The first that holds decides: a keyword, then the first word, then the unit. */
 const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
   ["labour", ({ head }) => isLabour(head) || isTime(unitOf(head))],
+  ["labour", ({ head, words }) => head.wordClass === "term" && words.some(isLabour)],
   ["material", ({ heading }) => !!heading?.direct && heading.name === "material"],
   ["service", ({ heading }) => !!heading?.direct],
   [
@@ -46,6 +47,7 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
       head.wordClass !== "supply" &&
       words.some((word) => word.wordClass === "verb" && !TYPE_VERBS.has(word.key)),
   ],
+  ["service", ({ unit }) => unit === "mês" || unit === "km"],
   ["material", ({ heading }) => heading?.name === "material"],
   [
     "service",
@@ -58,7 +60,7 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
       (head.wordClass !== "supply" || words.some(({ wordClass }) => wordClass === "place")),
   ],
   ["material", ({ head }) => head.wordClass === "supply"],
-  ["service", ({ unit }) => isTime(unit) || unit === "m²" || unit === "mês" || unit === "km"],
+  ["service", ({ unit }) => isTime(unit) || unit === "m²"],
   ["service", ({ head }) => head.wordClass === "place" || BUILT_THINGS.has(head.singular)],
   ["service", ({ heading, words }) => heading !== undefined || words.some(isAction)],
 ];

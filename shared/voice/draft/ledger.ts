@@ -27,6 +27,7 @@ export class Ledger {
   /** Statements that were acted on by a guess, or that asked for what could not be done. */
   readonly unsure: Range[] = [];
   private last: Entry | undefined;
+  private before: Statement | undefined;
   /** The figures that the last correction replaced: "são quinze, não doze" ends by denying one. */
   private replaced: (number | undefined)[] = [];
 
@@ -43,6 +44,7 @@ export class Ledger {
     if (statement.intent === "remove") this.remove(said, statement.certain);
     else if (statement.intent === "correct") this.correct(said, statement);
     else this.add(said, statement);
+    this.before = statement;
   }
 
   /** The line that the words name; of several equals, the latest. */
@@ -62,7 +64,10 @@ export class Ledger {
       // "O nicho pode tirar": the thing was named first, and taken for a line.
       target = this.find(last, NAMED.loosely);
       if (target || certain) last.removed = true;
-    } else if (certain) target = last;
+    } else if (this.before?.intent === "remove") {
+      // "Não precisa do laudo, pode tirar" asks once.
+      return;
+    } else if (certain || this.before?.intent === "correct") target = last;
 
     if (!target && !isUnpriced(said)) {
       // "Tira o entulho, 150" asks for work.
@@ -109,7 +114,7 @@ export class Ledger {
       said.from - last.to < RECENT_LINES &&
       (hasFigures(said) ? isUnfinished : swapsThing)
     ) {
-      rename(last, withWorkOf(last, said));
+      rename(last, withWorkOf(this.scene, last, said));
       if (swapsThing) this.unsure.push(said);
       return this.amend(last, said);
     }

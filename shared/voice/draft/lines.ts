@@ -22,6 +22,7 @@ const MOST_ALTERNATIVES = 3;
 /** Cents: few things that are counted cost less than this each, and few areas more than this a metre. */
 const CHEAP = 500;
 const DEAR_BY_THE_METRE = 20_000;
+const HUGE_LINE = 2_000_000;
 
 export const sumOfLines = (lines: readonly LineValues[]): number =>
   subtotalOf(lines.map(({ quantity, unitPrice }) => ({ quantity, unitPrice: unitPrice ?? 0 })));
@@ -34,13 +35,26 @@ export function isWithinLimits({ quantity, unitPrice }: LineValues): boolean {
   return quantity > 0 && quantity < LIMITS.quantity && Math.max(1, quantity) * cents < LIMITS.cents;
 }
 
+const ROOM_FOR_COUNT = 2 * LIMITS.unit;
+
+/** "3x Tomadas", "3x Cimento (saco)", "Cano (7 m)". */
+function withCount({ description, quantity, unit }: LineValues): string {
+  const count = formatQuantity(quantity);
+  if (unit === "un") return `${count}x ${description}`;
+  return unit.length > 2
+    ? `${count}x ${description} (${unit})`
+    : `${description} (${count} ${unit})`;
+}
+
 /** A total that does not divide stays whole, as one unit with the count in its description. */
 function splitTotal(line: LineValues, cents: number): LineValues {
   const unitPrice = (cents * 1_000) / toThousandths(line.quantity);
   if (Number.isInteger(unitPrice) || !isWithinLimits({ ...line, unitPrice: 0 }))
     return { ...line, unitPrice };
-  const count = ` (${formatQuantity(line.quantity)} ${line.unit})`;
-  const description = line.description.slice(0, LIMITS.description - count.length) + count;
+  const description = withCount({
+    ...line,
+    description: line.description.slice(0, LIMITS.description - ROOM_FOR_COUNT),
+  });
   return { description, quantity: 1, unit: "un", unitPrice: cents };
 }
 
@@ -51,7 +65,7 @@ function guessBasis({ quantity, unit }: LineValues, cents: number, listed?: Pric
     const offBy = (price: number) => Math.abs(Math.log(price / listed.unitPrice));
     return offBy(cents) <= offBy(share) ? "each" : "total";
   }
-  if (quantity < 1) return "total";
+  if (quantity < 1 || (unit === "un" && quantity * cents > HUGE_LINE)) return "total";
   if (share < CHEAP) return "each";
   if (unit === "m" || unit === "m²") return cents >= DEAR_BY_THE_METRE ? "total" : "each";
   // Totals are round, and divide evenly.
@@ -129,6 +143,10 @@ export function priceLine(entry: Entry, priceList: PriceList): PricedLine {
   if (!cents || each.quantity === 1 || entry.basis === "each") return settle(each);
   const total = splitTotal(each, cents);
   if (entry.basis === "total") return settle(total);
-  const likelier = guessBasis(each, cents, listed) === "each" ? each : total;
+  const likelier =
+    !(entry.leansToTotal && !listed && each.unit === "un") &&
+    guessBasis(each, cents, listed) === "each"
+      ? each
+      : total;
   return { ...settle(likelier), eachOrTotal: { each, total } };
 }

@@ -1,9 +1,9 @@
 import type { Statement } from "../clauses/clauses";
-import type { Piece } from "../clauses/piece";
+import { type Piece, printedAs } from "../clauses/piece";
 import { type Scene, seamAt } from "../clauses/scene";
 import { printNumber } from "../numbers/numerals";
 import { isAction, isThing, PAUSE, tokenAt } from "../tokens/token";
-import { isQuantity, printedAs, wordsIn } from "./wording";
+import { isQuantity, wordsIn } from "./wording";
 
 // Several things named in a row are one line if they share a price, and a line each if they have none.
 
@@ -57,12 +57,14 @@ function sharesPrice(scene: Scene, first: Statement, priced: Statement): boolean
 }
 
 /** "Instalação de 4 câmeras e 1 DVR, 500 tudo": the counts become part of the description. */
-function bundle(first: Statement, priced: Statement): Statement {
+function bundle(scene: Scene, first: Statement, priced: Statement): Statement {
   const wording = [...first.wording, ...priced.wording].map((piece) => {
     const { meaning } = piece;
     if (meaning.type !== "quantity") return piece;
     const unit = meaning.noun ?? (meaning.unit === "un" ? undefined : meaning.unit);
-    return printedAs(piece, `${printNumber(meaning.value)} ${unit ?? ""}`.trim());
+    const { text, digits } = tokenAt(scene.tokens, piece.from);
+    const count = meaning.value === 1 && !digits ? text.toLowerCase() : printNumber(meaning.value);
+    return printedAs(piece, unit ? `${count} ${unit}` : count);
   });
   return { ...priced, from: first.from, heading: first.heading, wording, quantity: undefined };
 }
@@ -75,7 +77,7 @@ export function regroup(scene: Scene, statements: readonly Statement[]): Stateme
     for (let size = 1; size < LARGEST_BUNDLE; size++) {
       const before = grouped[grouped.length - 1];
       if (!before || !sharesPrice(scene, before, statement)) break;
-      statement = bundle(before, statement);
+      statement = bundle(scene, before, statement);
       grouped.pop();
     }
     grouped.push(statement);

@@ -1,10 +1,10 @@
 import type { Statement } from "../clauses/clauses";
-import type { Quantity } from "../clauses/piece";
+import { printedAs, type Quantity } from "../clauses/piece";
 import { printNumber } from "../numbers/numerals";
 import { isAction, type Token } from "../tokens/token";
 import { SOLD_BY_AREA, SOLD_BY_VOLUME } from "../vocabulary/markers";
 import { MEASURING_UNITS, PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
-import { isQuantity, printedAs } from "./wording";
+import { isQuantity } from "./wording";
 
 export const isInMetres = (unit: string | undefined): boolean =>
   unit === "m" || unit === "m²" || unit === "m³";
@@ -38,15 +38,37 @@ function quantityAsSize(statement: Statement, { value, unit }: Quantity): Statem
   return { ...statement, quantity: undefined, wording: size ? [...wording, size] : wording };
 }
 
+/** "Conserto da lavadora 12 kg, 290": no one mends by the kilo. */
+function isCapacity(
+  { quantity, price, basis, wording }: Statement,
+  head: Token | undefined,
+): boolean {
+  const last = wording[wording.length - 1];
+  const isWeight = (quantity?.unit === "kg" || quantity?.unit === "L") && quantity.value > 5;
+  return (
+    isWeight &&
+    !!price &&
+    !price.basis &&
+    !basis &&
+    !!last &&
+    isQuantity(last) &&
+    !!head &&
+    isAction(head)
+  );
+}
+
 /** Puts the quantity in the unit that the price is for. */
-export function inPricedUnit(statement: Statement): Statement {
+export function inPricedUnit(statement: Statement, head: Token | undefined): Statement {
   const { quantity, basis, price } = statement;
   if (basis?.per && price && quantity) {
     const cents = Math.round((price.cents * quantity.value) / basis.per);
     return { ...statement, price: { ...price, cents }, basis: { type: "basis", basis: "total" } };
   }
   const priced = basis?.unit;
-  if (!priced) return statement;
+  if (!priced)
+    return isCapacity(statement, head) && quantity
+      ? quantityAsSize(statement, quantity)
+      : statement;
   if (priced === "milheiro" && quantity && !quantity.unit && quantity.value >= 100) {
     return { ...statement, quantity: { ...quantity, value: quantity.value / 1_000 } };
   }

@@ -1,6 +1,6 @@
 import type { ProseRun } from "../clauses/clauses";
 import { type Scene, seamAt } from "../clauses/scene";
-import { isAction, isGlue, isThing, PAUSE, type Range, tokenAt } from "../tokens/token";
+import { following, isAction, isGlue, isThing, PAUSE, type Range, tokenAt } from "../tokens/token";
 import { ERRANDS, NEEDS } from "../vocabulary/markers";
 import { isOpen, isUnpriced } from "./entry";
 import type { PricedLine } from "./lines";
@@ -69,6 +69,12 @@ function isUnpricedLine(scene: Scene, { entry }: PricedLine, place: Place): bool
   return isItem && !isReminder && !scene.taken[entry.to];
 }
 
+/** "Mudança 900 com dois ajudantes", "dois controles inclusos". */
+const isIncluded = (scene: Scene, { entry, line }: PricedLine) =>
+  line.unitPrice === null &&
+  (seamAt(scene, entry.from).preposition === "com" ||
+    following(scene.tokens, entry.to).key.startsWith("inclu"));
+
 function hasOwnEvidence({ entry, line }: PricedLine): boolean {
   if (!isUnpriced(entry) || entry.priceToCome || entry.announced) return true;
   const { quantity, unit, words } = entry;
@@ -88,6 +94,7 @@ export function whichAreLines(
   return candidates.map((candidate, at) => {
     const { entry, line } = candidate;
     if (isOpen(entry) || !line.description) return isOpen(entry);
+    if (!entry.priceToCome && isIncluded(scene, candidate)) return false;
     if (hasOwnEvidence(candidate)) return true;
     // "O cimento e a areia eu vou cotar".
     if (

@@ -43,7 +43,12 @@ function print({ transcript, tokens, taken }: Scene, { from, to }: Range): strin
     const token = tokenAt(tokens, at);
     if (taken[at] || token.wordClass === "noise") continue;
     const gap = transcript.slice(tokenAt(tokens, at - 1).end, token.start).replace(/\s+/g, " ");
-    text += (text ? gap : "") + token.text;
+    // An abbreviation that has been written out loses its full stop.
+    const space =
+      token.pause === PAUSE.none && gap === ". " && tokenAt(tokens, at - 1).text.length > 3
+        ? " "
+        : gap;
+    text += (text ? space : "") + token.text;
   }
   return capitalise(
     /\p{Ll}/u.test(text) ? text : text.replace(/\p{L}{2,}/gu, (word) => word.toLowerCase()),

@@ -7,9 +7,3 @@ export const isQuantity = ({ meaning }: Piece): boolean => meaning.type === "qua
 /** The words among some pieces, leaving out sizes and quantities. */
 export const wordsIn = ({ tokens }: Scene, pieces: readonly Piece[]): Token[] =>
   pieces.filter(({ meaning }) => meaning.type === "word").map(({ from }) => tokenAt(tokens, from));
-
-/** A piece that is to be printed in the description as this text. */
-export const printedAs = (piece: Piece, text: string): Piece => ({
-  ...piece,
-  meaning: { type: "size", text },
-});

@@ -11,33 +11,35 @@ export interface PriceList {
   /** Entries under each of their nouns, or under their actions if they have no noun. */
   byTerm: ReadonlyMap<string, readonly Listed[]>;
   byAction: ReadonlyMap<string, readonly Listed[]>;
-  /** The nouns by their first letter's sound, to look for mishearings in. */
-  nounsByInitial: ReadonlyMap<string, readonly { noun: string; sound: string }[]>;
+  /** The terms by their first letter's sound, to look for mishearings in. */
+  termsByInitial: ReadonlyMap<string, readonly { term: string; sound: string }[]>;
 }
 
 export function indexPriceList(entries: readonly PriceListEntry[]): PriceList {
   const byTerm = new Map<string, Listed[]>();
   const byAction = new Map<string, Listed[]>();
-  const nounsByInitial = new Map<string, { noun: string; sound: string }[]>();
+  const termsByInitial = new Map<string, { term: string; sound: string }[]>();
   for (const entry of entries) {
     const listed = { entry, terms: termsOf(entry.description) };
     const { nouns, actions } = listed.terms;
-    for (const noun of nouns.filter((term) => !byTerm.has(term))) {
-      const sound = soundOf(noun);
-      addTo(nounsByInitial, sound.charAt(0), { noun, sound });
+    for (const term of [...nouns, ...actions].filter(
+      (word) => !byTerm.has(word) && !byAction.has(word),
+    )) {
+      const sound = soundOf(term);
+      addTo(termsByInitial, sound.charAt(0), { term, sound });
     }
     for (const term of new Set(nouns.length > 0 ? nouns : actions)) addTo(byTerm, term, listed);
     for (const action of new Set(actions)) addTo(byAction, action, listed);
   }
-  return { byTerm, byAction, nounsByInitial };
+  return { byTerm, byAction, termsByInitial };
 }
 
-/** The list's own word for a noun that may have been misheard or clipped. */
-export function listedNoun(list: PriceList, noun: string): string {
-  if (list.byTerm.size === 0 || list.byTerm.has(noun)) return noun;
-  const heard = soundOf(noun);
-  const near = list.nounsByInitial.get(heard.charAt(0))?.find(({ sound }) => isNear(sound, heard));
-  return near?.noun ?? noun;
+/** The list's own word for one that may have been misheard or clipped. */
+export function listedTerm(list: PriceList, term: string): string {
+  if (list.byTerm.size === 0 || list.byTerm.has(term) || list.byAction.has(term)) return term;
+  const heard = soundOf(term);
+  const near = list.termsByInitial.get(heard.charAt(0))?.find(({ sound }) => isNear(sound, heard));
+  return near?.term ?? term;
 }
 
 /** What else was said of the line. */
@@ -81,7 +83,14 @@ function isAnotherThing(
   // "Suporte de TV" is no TV.
   const head = actions === 0 ? said.nouns[0] : said.thing;
   const otherHead = head !== undefined && terms.nouns.length > 0 && !terms.nouns.includes(head);
-  return otherWork || otherSort || otherHead;
+  // "Um pneu" is no "bico de pneu".
+  const otherGoods =
+    entry.kind === "material" &&
+    nouns > 0 &&
+    !said.nouns.includes(terms.nouns[0] ?? "") &&
+    nouns < 2 &&
+    said.thing !== undefined;
+  return otherWork || otherSort || otherHead || otherGoods;
 }
 
 /** "Cloro a 29,90" for "Cloro granulado" at 32: the same name cut short, at about the same price. */
@@ -115,7 +124,11 @@ function fitOf(said: Terms, listed: Listed, figures: Figures): number {
 
 /** The entries of the price list that a description may mean. */
 export function findListed(list: PriceList, heard: Terms, figures: Figures): ListMatch {
-  const said = { ...heard, nouns: heard.nouns.map((noun) => listedNoun(list, noun)) };
+  const said = {
+    ...heard,
+    actions: heard.actions.map((action) => listedTerm(list, action)),
+    nouns: heard.nouns.map((noun) => listedTerm(list, noun)),
+  };
   const candidates = new Set(
     [...said.nouns, ...said.actions].flatMap((term) => list.byTerm.get(term) ?? []),
   );

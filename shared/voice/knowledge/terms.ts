@@ -1,6 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { unitOf } from "../numbers/units";
 import { keyOf, spreadWords, wordsOf } from "../tokens/keys";
+import { spellingOf } from "../tokens/lexicon";
 import { isAction, isContent, isThing, type Token } from "../tokens/token";
 import { tokenize } from "../tokens/tokenize";
 import { SAME_WORK } from "../vocabulary/actions";
@@ -66,13 +67,18 @@ export function termOf(token: Token): string | undefined {
   const unit = unitOf(token);
   if ((unit && MEASURING_UNITS.includes(unit)) || token.singular === "servico") return undefined;
   if (!isAction(token)) return sameThing.get(token.singular) ?? token.singular;
-  const root = rootOf(token.singular);
+  const root = rootOf(
+    token.wordClass === "verb" ? keyOf(spellingOf(token.key) ?? token.key) : token.singular,
+  );
   return sameWork.get(root) ?? root;
 }
 
 export function termsOf(description: string): Terms {
   const terms: Terms = { actions: [], nouns: [], sizes: [] };
-  const tokens = tokenize(description);
+  // "Porta-isca" and "porta isca" are the same, as are "Cat6" and "cat 6"; known compounds are joined again as they are read.
+  const tokens = tokenize(
+    description.replace(/(?<=\p{L})-(?=\p{L})|(?<=\p{L}{2})(?=\d+\b)/gu, " "),
+  );
   tokens.forEach((token, at) => {
     const term = termOf(token);
     if (term) (isAction(token) ? terms.actions : terms.nouns).push(term);

@@ -1,6 +1,7 @@
-import { LABOUR, NOT_WORK, WORK_NOUNS, WORK_VERBS } from "../vocabulary/actions";
+import { LABOUR, NOT_FIRST_PERSON, NOT_WORK, WORK_NOUNS, WORK_VERBS } from "../vocabulary/actions";
 import * as small from "../vocabulary/grammar-words";
 import { UNITS } from "../vocabulary/measures";
+import { FIRST_NAMES, SURNAMES } from "../vocabulary/names";
 import { CARDINALS, SCALES } from "../vocabulary/numbers";
 import { TERM_WORDS } from "../vocabulary/terms";
 import { FIXTURES, PLACES, SET_PHRASES, SUPPLIES, VEHICLES } from "../vocabulary/things";
@@ -46,6 +47,19 @@ for (const [wordClass, list] of Object.entries(LISTS)) {
   }
 }
 
+// "Eu troco" and "troquei" name the same work as "trocar", and are printed as it.
+const notFirstPerson = keySet(NOT_FIRST_PERSON);
+for (const verb of wordsOf(WORK_VERBS).filter((word) => word.endsWith("ar"))) {
+  const stem = verb.slice(0, -2);
+  const past = `${stem.replace(/c$/, "qu").replace(/g$/, "gu")}ei`;
+  for (const key of [`${stem}o`, past].map(keyOf)) {
+    if (classes.has(key) || notFirstPerson.has(key)) continue;
+    classes.set(key, "verb");
+    spellings.set(key, verb);
+  }
+}
+
+const personalNames = keySet(`${FIRST_NAMES} ${SURNAMES}`);
 const notWork = keySet(NOT_WORK);
 const notTalk = keySet(small.NOT_TALK);
 const NOUN_CLASSES = new Set<WordClass>([
@@ -75,7 +89,7 @@ export function classOf(key: string, singular: string, isName = false): WordClas
   if (asNoun && NOUN_CLASSES.has(asNoun)) return asNoun;
   const prefix = singular.startsWith("re") ? 2 : singular.startsWith("des") ? 3 : 0;
   if (prefix && classes.get(singular.slice(prefix)) === "work") return "work";
-  return isName ? "unknown" : classByEnding(singular);
+  return isName || personalNames.has(key) ? "unknown" : classByEnding(singular);
 }
 
 export const isListed = ({ key, singular }: { key: string; singular: string }): boolean =>

@@ -27,8 +27,8 @@ function pauseIn(gap: string, afterAbbreviation: boolean): number {
   if (gap === " " || gap === "") return PAUSE.none;
   if (gap.includes("\n")) return PAUSE.line;
   if (afterAbbreviation && gap.trim() === ".") return PAUSE.none;
-  if (/[.!?;|•]/.test(gap) && !gap.includes("..")) return PAUSE.stop;
-  return /[-–—,:().…]/.test(gap) ? PAUSE.comma : PAUSE.none;
+  if (/[.!?;•]/.test(gap) && !gap.includes("..")) return PAUSE.stop;
+  return /[-–—,:().…|\t]/.test(gap) ? PAUSE.comma : PAUSE.none;
 }
 
 function readToken(said: string, start: number, gap: string, previous?: Token): Token {

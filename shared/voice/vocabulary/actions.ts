@@ -13,7 +13,14 @@ export const WORK_VERBS = `
   programar puxar quebrar raspar rebaixar rebobinar rebocar recarregar recolocar recuperar refazer
   reforçar reformar regular regularizar rejuntar remendar remover reparar repintar restaurar
   retificar retirar retocar revestir revisar roçar selar soldar subir substituir tampar tapar testar
-  texturizar tirar transportar tratar trocar varrer vedar verificar botar`;
+  texturizar tirar transportar tratar trocar varrer vedar verificar botar buscar pegar estofar
+  cuidar desinfetar laquear recortar blindar envelopar engraxar afinar vulcanizar perfurar esgotar
+  drenar escavar compactar carregar descarregar embalar tingir bordar apertar encurtar`;
+
+/** First persons of those verbs that mean something else: "lixo", "fecho por 500". */
+export const NOT_FIRST_PERSON = `
+  lixo fecho fechei tiro tirei mudo ligo levei busco peguei achei colo cuido fixo limpo cavo aperto
+  isolo`;
 
 export const WORK_NOUNS = `
   abertura acabamento adaptação adequação adubação afiação ajuste alinhamento alvenaria análise
@@ -38,7 +45,21 @@ export const WORK_NOUNS = `
   assessoria acompanhamento supervisão limpa desobstrução extração tapa-buraco retrabalho varrição
   rastelagem coleta bota-fora içamento lapidação jateamento laqueação estofamento tapeçaria
   marcenaria serralheria carpintaria mecânica manicure pedicure escova maquiagem depilação massagem
-  filmagem fotografia decoração diagramação barra-de-calça barra-da-calça meia-esquadria`;
+  filmagem fotografia decoração diagramação barra-de-calça barra-da-calça meia-esquadria descarga
+  controle-de-pragas barreira desinsetização desinfecção fumacê nebulização expurgo manejo resgate
+  terraplanagem terraplenagem destoca supressão compactação perfuração esgotamento sucção
+  bombeamento desaterro estaqueamento armação desforma contramarco chumbamento gabarito marcação
+  cabeamento crimpagem fusão certificação homologação comissionamento parametrização automação
+  aferição balanço remap reprogramação reset leitura rastreamento descontaminação oxi-sanitização
+  espelhamento enceramento insulfilm vulcanização recapagem desempeno reaperto engraxe raiação
+  centragem recondicionamento usinagem fresa dobra calandra galvanização cromagem decapagem pátina
+  sinteco resinagem vácuo pressurização recolhimento degelo chamada urgência emergência plantão
+  desbloqueio atualização upgrade clonagem desoxidação reballing suporte-técnico treinamento
+  mentoria cerzido pence customização bordado modelagem tingimento meia-sola progressiva coloração
+  mechas penteado design sobrancelha cílios esmaltação barba adestramento passeio hospedagem ensaio
+  edição cerimonial sonorização arte criação impressão plotagem carregamento descarregamento
+  translado traslado pedágio estadia aspiração cloração decantação filtragem desengorduramento art
+  empreitada empreita trato uma-geral`;
 
 /** Each row means the same on a price list. */
 export const SAME_WORK = [
@@ -61,7 +82,10 @@ export const TENDING_VERBS =
 export const LABOUR = `
   mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador
   carpinteiro marceneiro gesseiro jardineiro serralheiro soldador azulejista mecânico diarista
-  faxineira técnico montador peão hora-técnica mão-d-obra m-obra mão-obra mão-d'obra`;
+  faxineira técnico montador peão hora-técnica mão-d-obra m-obra mão-obra mão-d'obra mestre-de-obras
+  encarregado armador calheiro telhadista instalador operador motorista cuidadora babá cozinheira
+  garçom passadeira piscineiro vidraceiro borracheiro funileiro torneiro empreiteiro hora-homem
+  homem-hora`;
 
 /** Nouns and adjectives that end like an infinitive or like a name for work. */
 export const NOT_WORK = `
@@ -71,7 +95,14 @@ export const NOT_WORK = `
   primer thinner tiner poliéster master super hiper spoiler driver laser boiler cluster zíper
   qualquer estar jantar particular escolar familiar hospitalar popular similar preliminar exemplar
   apartamento cimento pavimento rolamento equipamento estacionamento elemento filamento documento
-  momento alojamento comprimento vazamento orçamento pagamento fibrocimento barramento
-  garagem embreagem engrenagem ferragem voltagem amperagem metragem viagem folhagem embalagem imagem
+  momento alojamento comprimento vazamento orçamento pagamento fibrocimento barramento garagem
+  embreagem engrenagem ferragem voltagem amperagem metragem viagem folhagem embalagem imagem
   mensagem tubulação fiação guarnição ignição recepção direção injeção proteção distribuição estação
-  observação opção seção função posição ração infiltração iluminação relação tração refrigeração`;
+  observação opção seção função posição ração infiltração iluminação relação tração refrigeração
+  estator poliester mixer receiver subwoofer woofer tweeter speaker player filter roller sticker
+  banner flyer folder poster blister trailer scooter ranger tracker duster sprinter lombar molar
+  polegar radicular reticular granular laminar nuclear planar perpendicular triangular tetrapolar
+  multipolar vulgar ímpar açúcar néctar âmbar caviar placar patamar luar hangar bazar suspensão
+  alimentação sustentação vegetação plantação edificação identificação sinalização comunicação
+  armamento acionamento enrolamento escapamento segmento pigmento alimento instrumento suplemento
+  monumento forragem bagagem paisagem vagem margem friagem coração redução`;

@@ -5,7 +5,7 @@ export const ARTICLES = "o a os as";
 export const PREPOSITIONS = `
   de da do das dos em na no nas nos num numa pra pro pras pros para com sem por pelo pela pelos
   pelas ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela
-  depois-de depois-da depois-do`;
+  depois-de depois-da depois-do durante`;
 
 /** Words that join one line to the next. */
 export const LINKS = `
@@ -14,7 +14,8 @@ export const LINKS = `
 /** Sounds that carry nothing, dropped wherever they come. */
 export const NOISES = `
   né então tipo ó ô oh ah eh ahn hum hmm uh uai sô bah tchê oxe oxente vixe eita égua mano véi viu
-  visse entendeu hein pô ixi putz kkk tá-ligado tipo-assim`;
+  visse entendeu hein pô ixi putz kkk tá-ligado tipo-assim maninho maninha mana oxi vish eita-pau uê
+  ué`;
 
 /** Words that no line needs, though a note may. */
 export const FILLERS = `
@@ -29,7 +30,8 @@ export const FILLERS = `
   já-colocado já-colocada novo-orçamento tua teu sua suas seus nosso mesmos mesmas macho eae eai
   fala-aí melhor irmão parceiro amigo amiga chefe patrão querida querido tabela tá-ok pode-ser
   mesmo-preço de-novo pra-arredondar para-arredondar lista linda lindo junto juntos de-sempre
-  valor-normal preço-normal valor-cheio preço-cheio`;
+  valor-normal preço-normal valor-cheio preço-cheio bicho parça patroa campeão meu-filho minha-filha
+  homi caraca tranquilo firmeza show`;
 
 /** Verbs that bring in a line or its price, and belong to neither. */
 export const LEADS = `
@@ -40,7 +42,7 @@ export const LEADS = `
   usar uso usei gasta gastar gastei gasto comprar comprei leva põe poe bota coloca coloco boto ponho
   acrescenta acrescentar adiciona adicionar inclui incluir soma lança deixa deixo valor preço custo
   tá tô está estou pego mede medindo esqueci faltou falta entra pode = item dou damos bote botei
-  coloque ponha daria sairia custaria quantidade`;
+  coloque ponha daria sairia custaria quantidade fazendo`;
 
 /** Words of conversation, which no description contains. */
 export const TALK = `
@@ -49,15 +51,15 @@ export const TALK = `
   estão estava tava tinha teve esse essa esses essas este esta aquele aquela aquilo nada algo alguém
   coisa coisas monte tudo todo-mundo cliente dono proprietário vizinho marido esposa cunhado amor
   sei acho disse falou falei fala falar ligou liguei mandou manda mandar mando avisa avisar lembrar
-  lembra lembrete esquecer buscar pegar pega ver vejo vê saber querer poder posso consigo consegue
-  conseguir deve devo combinado combinamos conforme desistiu compra comprou fornece fornecer traz
-  trazer levo trago chover chuva chove caso conta responsabilidade testando gravando incluso inclusa
-  inclusos inclusas incluído incluída incluindo ruim urgente favor agora antes sempre vez chegar
-  chego chega vem venho vir volto voltar passa passo sendo seja for tiver quiser puder der estiver
-  indicação indicou vírgula centavo centavos fui fomos ti tu concorrente concorrência causa freguês
-  freguesa inquilino escolhe escolher demais feio errado achei acha parece ninguém cadê tanto
-  por-causa síndico síndica zelador gerente mãe pai filho filha irmã sogra sogro tia tio primo prima
-  vizinha moça menina menino guria guri mulher pessoal funcionário secretária reais real`;
+  lembra lembrete esquecer pega ver vejo vê saber querer poder posso consigo consegue conseguir deve
+  devo combinado combinamos conforme desistiu compra comprou fornece fornecer traz trazer levo trago
+  chover chuva chove caso conta responsabilidade testando gravando incluso inclusa inclusos inclusas
+  incluído incluída incluindo ruim urgente favor agora antes sempre vez chegar chego chega vem venho
+  vir volto voltar passa passo sendo seja for tiver quiser puder der estiver indicação indicou
+  vírgula centavo centavos fui fomos ti tu concorrente concorrência causa freguês freguesa inquilino
+  escolhe escolher demais feio errado achei acha parece ninguém cadê tanto por-causa síndico síndica
+  zelador gerente mãe pai filho filha irmã sogra sogro tia tio primo prima vizinha moça menina
+  menino guria guri mulher pessoal funcionário secretária reais real`;
 
 /** Past and ongoing verbs are told by their endings; these words only look like them. */
 export const NOT_TALK = "comando redondo fundo segundo lindo trava lava cava oitava";

@@ -22,6 +22,7 @@ export const LINE_HEADINGS = keySet("serviço material");
 export const COUNT_LEADS = keySet("são eram serão seriam foram vão quantidade");
 /** Days after one of these are a stretch of time, not days of work. */
 export const TIME_LEADS = keySet("faz há em uns até");
+export const PERIOD_OWNERS = keySet("garantia prazo validade boleto cheque faturado");
 /** A date after one of these says when a payment falls due. */
 export const DUE_LEADS = keySet("quando que metade resto restante");
 /** Prices are never said in the feminine, nor as an article. */
@@ -44,7 +45,9 @@ export const MATERIAL_ADJECTIVES = keySet(`
 /** Verbs that name a type of thing: "spot de embutir". */
 export const TYPE_VERBS = keySet("embutir sobrepor correr enrolar abrir lavar passar bater jantar");
 /** With no price, these are reminders rather than work. */
-export const ERRANDS = keySet("levar desligar ligar deixar subir passar");
+export const ERRANDS = keySet("buscar pegar levar desligar ligar deixar subir passar");
+/** Everyday words that also start the names of streets and shops. */
+export const NAME_OPENERS = keySet("são bom bem");
 export const WANTS = keySet("quer pediu precisa");
 export const NEEDS = keySet("precisa preciso precisam favor");
 

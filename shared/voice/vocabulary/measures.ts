@@ -55,7 +55,7 @@ export const PACKAGING_UNITS: readonly Unit[] = [
 
 /** Things whose name starts with a unit: "2 caixas de gordura" counts boxes, not grease. */
 export const NOT_PACKAGING = `
-  caixa:água,dágua,gordura,passagem,inspeção,luz,descarga,som,correio,esgoto,direção,marcha,câmbio,sifonada,acoplada,medidor,distribuição,disjuntor,tomada,padrão,hermética,ar
+  caixa:água,dágua,gordura,passagem,inspeção,luz,descarga,som,correio,esgoto,direção,marcha,câmbio,sifonada,acoplada,medidor,distribuição,disjuntor,tomada,padrão,hermética,ar,papelão,ferramenta,evaporadora,pedra,areia,mudança,acústica,gelo,visita,hidrômetro,embutir,comando,fusível,satélite,transmissão,bateria,4x2
   barra:apoio,direção,calça,vestido,saia,estabilizadora,axial,antipânico,led
   rolo:lã,espuma,pintura,textura folha:porta,janela,serra saco:lixo`;
 
@@ -78,7 +78,7 @@ export const SIZE_UNITS: Record<string, string> = {
 /** Nouns that give a size when they agree with the number: "sofá 3 lugares". */
 export const SIZE_NOUNS = `
   grau furo canal lugar demão mão boca via posição polo pino fase marcha válvula dente pá tonelada
-  libra micra fio tempo cilindrada velocidade estágio zona circuito`;
+  libra micra fio tempo cilindrada velocidade estágio zona circuito alqueire hectare`;
 
 /** Words that give a size, and are printed as they were said. */
 export const SIZE_WORDS = `

@@ -45,7 +45,18 @@ export const FIRST_NAMES = `
   vinícius virgínia vítor vitória vivian viviane wagner waldir wallace walter wanda wanderley
   washington wellington wesley william willian wilma wilson yara yasmin yuri zé zeca zefa zélia zezé
   zilda zuleide zulmira socorro nena nina dete cotinha filó zica neném lurdinha nega mocinha dores
-  penha piedade consolação`;
+  penha piedade consolação adelar ademilson adenilson agenor alana alexsandro altamir alvaro
+  amarildo anísio antenor aparício ariel armindo arno aroldo belarmino benício bráulio celeste ciro
+  claudemir cleber clayton cleuza cristóvão dagoberto danielle dário davidson dayane deise denis
+  deusdete dinalva divino divina edinalva edir edivaldo edivânia edmar elton eliete elizabete
+  elizabeth elói ernani eurico eurípedes evanildo ezequias fabiane fausto florisvaldo franciele
+  gabrielle genival geralda geovane gildo gilvan givaldo gleice gumercindo heraldo hermínio iago
+  idalina ilda irani itamar ivanete ivanildo jacinto jadir jailson jardel jeová jerônimo joab
+  joelson josimar josivaldo jucélia juvenal kaique kauê laudelino leomar leônidas lindomar lorraine
+  lucimar ludmila marcílio marciano marivaldo messias micheli nathália nei nilma nonato norival
+  odilon olegário osni osório otacílio pierre ribamar rivaldo roberval romário ronan rosimeire rubem
+  salete sidnei silvio sinval solon suelen taísa thales valdecir valdemir valdivino valmor vanderlan
+  vanderson vilson volnei waldemar wanderson welington weslei yago zenaide zuleica`;
 
 export const SURNAMES = `
   abreu aguiar albuquerque alencar almeida alves amaral amorim andrade antunes aragão araújo arruda
@@ -115,7 +126,9 @@ export const BUSINESSES = `
   transportes lavacar cemitério capela quiosque quitanda peixaria serralheria marcenaria vidraçaria
   tapeçaria granja haras shopping galeria grupo construções engenharia advocacia contabilidade
   casa-de-carnes empreiteira incorporadora locadora relojoaria joalheria doceria bistrô boteco
-  mini-mercado minimercado armazém sacolão lar asilo faculdade universidade secretaria`;
+  mini-mercado minimercado armazém sacolão lar asilo faculdade universidade secretaria laticínio
+  frigorífico malharia supermercados atacado autopeças despachante corretora seguradora funerária
+  olaria usina açaí choperia pub boate camping resort flat`;
 
 /** What brings a client's name in, by how surely a name follows. */
 export const NAME_CUES = {

@@ -50,7 +50,8 @@ export const PRICE_TO_COME = [
   "sob consulta",
   "r$? ???",
   "depende do|da|de",
-  "preço|preços|valor|valores eu? te? passo|vejo|mando|falo|confirmo|dou",
+  "preço|preços|valor|valores ... passo|vejo|mando|falo|confirmo|dou|informo|aviso|coloco|sei",
+  "confirmo|informo|aviso|passo|mando|dou|vejo o|os preço|preços|valor|valores",
   "depois eu? te? passo|vejo|mando|coloco|ponho|boto o|os? preço|preços|valor|valores",
   "eu? vejo|coloco|ponho|passo o? preço|valor? depois",
   "em branco|aberto",
@@ -87,6 +88,9 @@ export const REFUSALS = [
   "não precisa|quer mais?",
   "não vai ter|querer|precisar|fazer mais?",
   "não vai mais",
+  "pra|para lá",
+  "fica pra|para depois|outra|próxima",
+  "sai fora",
   "desistiu",
 ];
 

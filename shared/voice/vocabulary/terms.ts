@@ -4,7 +4,7 @@
 const SHARE = "entrada|sinal|adiantamento";
 const WHEN = "adiantado|adiantados|antecipado|antes|agora|depois|hoje";
 const STAGE =
-  "entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|assinatura|pedido|montagem|instalação|retirada|fechamento";
+  "entrada|início|começo|final|fim|término|entrega|conclusão|aprovação|ato|assinatura|pedido|encomenda|fechamento";
 const METHOD = "pix|cartão|dinheiro|boleto|débito|crédito|cheque";
 const PERIOD = "dia|dias|d|semana|semanas|mês|meses|ano|anos";
 const WEEKDAY = "segunda|terça|quarta|quinta|sexta|sábado|domingo";
@@ -27,7 +27,7 @@ export const TERM_PHRASES = {
     `$ na|no ${STAGE}|${METHOD}`,
     "$ pra|para começar|iniciar",
     "$ quando",
-    `${SHARE}|resto|restante|saldo é? de? $`,
+    `${SHARE}|resto|restante|saldo é|=? de? $`,
     `${SHARE} de? %`,
     "%",
     "me? paga|adianta $",

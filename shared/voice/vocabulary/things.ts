@@ -32,7 +32,26 @@ export const SUPPLIES = `
   limitador aspersor gotejador planta cloro algicida clarificante barrilha sulfato detergente
   desinfetante cera pano vidro tela tecido espuma courino couro zíper linha botão forração torneira
   misturador ducha assento cuba kit jogo refil cartucho toner lâmina selo tampa botoeira lã
-  queimador`;
+  queimador granito mármore quartzo quartzito silestone ardósia travertino basalto miracema
+  paralelepípedo bloquete cobogó manilha aduela pré-moldado escora desmoldante plastificante asfalto
+  emulsão geotêxtil bidim policarbonato acrílico alumínio inox cobre latão zinco galvalume pvc ppr
+  cpvc pex acm eva nylon poliuretano pu epóxi cumaru pinus eucalipto cedro angelim peroba lambri
+  forrinho moldurinha vinílico rodateto cordão cavalete bujão regulador manômetro botijão pigtail
+  acendedor termopar isca porta-isca raticida cupinicida formicida larvicida gel armadilha espícula
+  repelente fungicida fertilizante npk ureia bromélia palmeirinha orquídea cachepô tutor fibra palha
+  mc4 string-box microinversor controlador estabilizador eletrocalha perfilado leito patch keystone
+  rj45 fibra-óptica onu modem repetidor receptor conversor amplificador divisor alto-falante
+  microfone eletroímã tag leitor catraca transmissor engrenagem fim-de-curso processador placa-mãe
+  pasta-térmica mouse monitor webcam flex carcaça touch capinha fone agitador mecanismo eixo polia
+  magnetron prato bimetal defletor evaporador condensador cuíca mancal cruzeta cardã semieixo
+  trizeta batedor feixe balancim virabrequim biela anéis bronzina tucho cárter vareta carburador
+  injetor cebolinha cebolão platô arranque induzido manete manopla guidão pedal pedivela selim raio
+  cassete macarrão chumbo contrapeso emblema friso shampoo desengraxante lubrificante courvin corino
+  napa suede linho veludo chenille percinta tachinha grampo velcro elástico viés entretela sola
+  solado salto palmilha cadarço fivela ilhós vinil banner letreiro cartão-de-visita panfleto
+  etiqueta plástico plástico-bolha embalagem cobertor extintor mangote esguicho hidrante sprinkler
+  detector bolo docinho salgado salgadinho brigadeiro torta redutor peneira aspirador skimmer
+  dispositivo zeólita espuma-expansiva selante mastique escovinha olhal gancho esticador corda`;
 
 /** Things that are worked on as often as they are sold. */
 export const FIXTURES = `
@@ -40,18 +59,25 @@ export const FIXTURES = `
   espelho vitrine prateleira nicho armário guarda-roupa gabinete balcão bancada mesa cadeira cama
   cômoda escrivaninha estante sofá poltrona colchão tapete carpete cortina persiana varal cabeceira
   gaveta criado-mudo closet sapateira banco banqueta berço beliche móvel móveis estofado puff tampo
-  chuveiro pia vaso tanque descarga lavatório banheira hidrômetro aquecedor boiler pressurizador
-  purificador caixa-d'água fossa esgoto calha rufo telhado laje muro parede teto piso forro sanca
-  moldura tabica cortineiro divisória rodapé soleira peitoril revestimento pilar sapata degrau rampa
-  luminária lustre pendente arandela ventilador exaustor campainha poste padrão medidor alarme split
-  ar ar-condicionado condensadora evaporadora geladeira freezer fogão forno cooktop coifa
-  micro-ondas microondas máquina lavadora secadora lava-louça lava-louças tv televisão bebedouro
-  notebook computador celular impressora aparelho equipamento churrasqueira lareira piscina deck
-  pergolado toldo alambrado mezanino estrutura lixeira cofre caçamba andaime betoneira entulho
-  árvore palmeira coqueiro arbusto canteiro gramado mato galho toco horta cerca-viva meio-fio freio
-  suspensão câmbio cabeçote roda capô roupa calça vestido camisa rede ponto vazamento buraco trinca
-  infiltração papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio pufe almofada
-  travesseiro rack aparador cristaleira buffet treliche bicama fachada`;
+  chuveiro pia vaso tanque lavatório banheira hidrômetro aquecedor boiler pressurizador purificador
+  caixa-d'água fossa esgoto calha rufo telhado laje muro parede teto piso forro sanca moldura tabica
+  cortineiro divisória rodapé soleira peitoril revestimento pilar sapata degrau rampa luminária
+  lustre pendente arandela ventilador exaustor campainha poste padrão medidor alarme split ar
+  ar-condicionado condensadora evaporadora geladeira freezer fogão forno cooktop coifa micro-ondas
+  microondas máquina lavadora secadora lava-louça lava-louças tv televisão bebedouro notebook
+  computador celular impressora aparelho equipamento churrasqueira lareira piscina deck pergolado
+  toldo alambrado mezanino estrutura lixeira cofre caçamba andaime betoneira entulho árvore palmeira
+  coqueiro arbusto canteiro gramado mato galho toco horta cerca-viva meio-fio freio suspensão câmbio
+  cabeçote roda capô roupa calça vestido camisa rede ponto vazamento buraco trinca infiltração
+  papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio pufe almofada travesseiro
+  rack aparador cristaleira buffet treliche bicama fachada poço cisterna sumidouro
+  bueiro calçadão tanquinho adega cervejeira câmara-fria expositor
+  climatizador depurador fritadeira liquidificador esteira bicicleta bike patinete tablet videogame
+  console drone servidor totem luminoso cancela elevador gradil mureta
+  guarita sauna ofurô spa hidromassagem frontão ilha túmulo
+  aéreo paneleiro torre home bau baú lateral capota
+  carroceria jaqueta saia blusa terno sapato bota tênis bolsa mala
+  edredom lençol toalha uniforme`;
 
 /** Each row means the same on a price list. */
 export const SAME_THINGS = [
@@ -86,4 +112,6 @@ export const SET_PHRASES = `
   sem-fio por-fora por-dentro a-gás a-seco a-óleo a-vapor sob-medida pós-obra bem-estar meia-parede
   meia-altura meia-esquadria quente-e-frio lava-e-seca dupla-face passa-cabo pé-direito tira-de-led
   vão-de-porta vão-da-porta vão-de-janela vão-livre alta-pressão a-lenha a-diesel a-frio a-quente
-  a-pistola a-laser a-rolo a-álcool a-ar a-jato a-pilha a-combustão`;
+  a-pistola a-laser a-rolo a-álcool a-ar a-jato a-pilha a-combustão meia-vida meia-lua meia-água
+  meia-volta meio-banho meio-corpo dois-tempos quatro-tempos sem-fim sem-câmara sem-costura
+  sem-emenda`;
