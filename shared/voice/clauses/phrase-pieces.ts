@@ -1,6 +1,6 @@
 import { phraseBook, phrasesAt } from "../tokens/patterns";
 import { following, isGlue, isThing, PAUSE, type Token, tokenAt } from "../tokens/token";
-import { DUE_LEADS, MATERIAL_ADJECTIVES, NEGATED } from "../vocabulary/markers";
+import { DUE_LEADS, MATERIAL_ADJECTIVES, NEGATED, OF } from "../vocabulary/markers";
 import * as phrases from "../vocabulary/phrases";
 import { TERM_PHRASES, type Topic } from "../vocabulary/terms";
 import { DEAL_READERS } from "./deal-pieces";
@@ -36,7 +36,7 @@ const heading =
     const isSubject =
       MATERIAL_ADJECTIVES.has(next.singular) ||
       next.wordClass === "talk" ||
-      (name === "material" && next.wordClass === "preposition");
+      (next.wordClass === "preposition" && (name === "material" || !OF.has(next.key)));
     if (isSubject || match.to === scene.tokens.length) return undefined;
     if (article || (preposition && preposition !== "de"))
       return scored(match, WEIGHT.keywordInPhrase, meaning);

@@ -33,8 +33,12 @@ const UNMARKED: Rule<NumberSpot>[] = [
   [-2.3, (n) => countsNext(n) && isCountSized(n)],
   [
     -4,
-    (n) => n.value === 0 || (NOT_A_PRICE.has(n.last.key) && (n.value < 2 || n.last.key === "duas")),
+    (n) =>
+      n.value === 0 ||
+      (NOT_A_PRICE.has(n.last.key) &&
+        (n.value < 2 || n.last.key === "duas" || n.last.key === "uma")),
   ],
+  [-1.5, (n) => n.last.key === "um" && isContent(n.next)],
   [1, hasCents],
   // "Dois por três".
   [-3, (n) => n.first.key === "por" && n.value < 10],
@@ -48,6 +52,7 @@ const BARE: Rule<NumberSpot>[] = [
   [-1.5, (n) => n.whole && n.value < 3],
   [-0.5, (n) => isCountSized(n) && isContent(n.next) && n.next.wordClass !== "term"],
   [-1, (n) => n.value > 20_000],
+  [-4, (n) => n.before.key === "dia" && n.value <= 31],
   [-3.5, (n) => n.before.key === "sao" && n.whole && n.value <= 30],
   [-0.5, (n) => n.usual && !n.seam.lead],
   [

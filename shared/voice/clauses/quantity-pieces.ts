@@ -149,7 +149,15 @@ function echoesUnit({ tokens, mentions }: Scene, { from, to, next, seam }: Numbe
 function withoutUnit(scene: Scene, spot: NumberSpot): Piece[] {
   const { value, to, next, seam } = spot;
   const collective = collectiveOf(next);
-  if (collective) return [quantity(spot, to + 1, WEIGHT.collective, { value: value * collective })];
+  // The "cento" of "cento e cinquenta" counts nothing.
+  if (collective && (next.key !== "cento" || following(scene.tokens, to + 1).key !== "e")) {
+    const half = andAHalf(scene.tokens, to + 1);
+    return [
+      quantity(spot, to + (half ? 3 : 1), WEIGHT.collective, {
+        value: (value + (half ? 0.5 : 0)) * collective,
+      }),
+    ];
+  }
   if (next.key === "x") {
     const thing = following(scene.tokens, to + 1);
     const isOfThing = isContent(thing) && thing.wordClass !== "term";

@@ -75,6 +75,13 @@ const isIncluded = (scene: Scene, { entry, line }: PricedLine) =>
   (seamAt(scene, entry.from).preposition === "com" ||
     following(scene.tokens, entry.to).key.startsWith("inclu"));
 
+/** "Secagem de 24 horas" after the priced lines tells how long, not what to charge. */
+const isDuration = ({ entry, line }: PricedLine) =>
+  line.unitPrice === null &&
+  !entry.announced &&
+  line.kind === "service" &&
+  (line.unit === "h" || line.unit === "diária");
+
 function hasOwnEvidence({ entry, line }: PricedLine): boolean {
   if (!isUnpriced(entry) || entry.priceToCome || entry.announced) return true;
   const { quantity, unit, words } = entry;
@@ -94,7 +101,8 @@ export function whichAreLines(
   return candidates.map((candidate, at) => {
     const { entry, line } = candidate;
     if (isOpen(entry) || !line.description) return isOpen(entry);
-    if (!entry.priceToCome && isIncluded(scene, candidate)) return false;
+    const isAside = isIncluded(scene, candidate) || (firstPriced >= 0 && isDuration(candidate));
+    if (isAside && !entry.priceToCome) return false;
     if (hasOwnEvidence(candidate)) return true;
     // "O cimento e a areia eu vou cotar".
     if (

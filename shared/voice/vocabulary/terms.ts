@@ -18,6 +18,7 @@ export const TERM_PHRASES = {
     "à|a vista|prazo",
     "avista",
     "meio a meio",
+    "cinquenta|50 /? cinquenta|50",
     "# x|vezes|parcelas|boletos|cheques|prestações iguais?",
     "em até? # x|vezes",
     "# x|vezes|parcelas|boletos|cheques|prestações iguais? de $",
@@ -61,7 +62,7 @@ export const TERM_PHRASES = {
     "não inclui|incluso|inclusa|inclusos|incluído|incluída|incluindo|cobre|entra",
     "não tá|está|estão incluso|inclusa|inclusos|incluído|incluída",
     "nota fiscal",
-    "à|a parte",
+    "material|materiais|peças|produtos? é? à|a parte",
   ],
   /** How long a thing has been so, which is no deadline. */
   leftover: [`faz|há|tem uns|umas? # ${PERIOD}`],
