@@ -1,11 +1,6 @@
 import { fold } from "./fold";
 
+/** The words of a query, folded. A match holds all of them, in any order. */
 export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
-}
-
-/** A test of folded text: true when it holds every word of the query, in any order. */
-export function searchFor(query: string): (foldedText: string) => boolean {
-  const words = searchWords(query);
-  return (foldedText) => words.every((word) => foldedText.includes(word));
 }
