@@ -87,6 +87,8 @@ describe("corrections", () => {
       "motor 1200 instalação 500 aliás o motor é 1400",
       "Motor: 1 un x 1400; Instalação: 1 un x 500",
     ],
+    ["20 m de fio 2,5 não 4 milímetros a 6", "Fio 4: 20 m x 6"],
+    ["balcão 550 reboco 700 o balcão muda pra 600", "Balcão: 1 un x 600; Reboco: 1 un x 700"],
     ["pintura 800 limpeza 100 tira a pintura", "Limpeza: 1 un x 100"],
     ["pintura 800 limpeza 100 a limpeza pode tirar", "Pintura: 1 un x 800"],
   ])("%s", (said, lines) => expect(linesOf(said)).toBe(lines));

@@ -4,7 +4,7 @@ import { valueByWord } from "../tokens/keys";
 import type { Match } from "../tokens/patterns";
 import { following, isPlural, tokenAt } from "../tokens/token";
 import type { DiscountRule } from "../types";
-import { HOURS, KINDS_OF_DAY } from "../vocabulary/markers";
+import { CASH, HOURS, KINDS_OF_DAY } from "../vocabulary/markers";
 import * as phrases from "../vocabulary/phrases";
 import { afterCorrection } from "../tokens/corrections";
 import { type Reader, scored } from "./phrase-reader";
@@ -58,6 +58,11 @@ const discount =
     return dealPiece(match, score + (again ? WEIGHT.corrected : 0), { type: "discount", rule });
   };
 
+const cashOffer: Reader = (match, scene) =>
+  CASH.has(following(scene.tokens, match.to + 1).key)
+    ? discount("closeAt", WEIGHT.offer)(match, scene)
+    : undefined;
+
 const sum =
   (score: number): Reader =>
   (match) => {
@@ -99,6 +104,7 @@ export const DEAL_READERS: [readonly string[], Reader][] = [
   [phrases.DISCOUNTS.amount, discount("amount", WEIGHT.amount)],
   [phrases.DISCOUNTS.closeAt, discount("closeAt", WEIGHT.closeAt)],
   [phrases.OFFERS, discount("closeAt", WEIGHT.offer)],
+  [phrases.CASH_OFFERS, cashOffer],
   [phrases.SUMS, sum(WEIGHT.sum)],
   [phrases.BARE_SUMS, sum(WEIGHT.bareSum)],
   [phrases.VALIDITY, validity],

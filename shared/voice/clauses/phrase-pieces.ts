@@ -37,7 +37,8 @@ const heading =
       MATERIAL_ADJECTIVES.has(next.singular) ||
       next.wordClass === "talk" ||
       (next.wordClass === "preposition" && (name === "material" || !OF.has(next.key)));
-    if (isSubject || match.to === scene.tokens.length) return undefined;
+    const isPriced = next.key === "a" && !!scene.amounts[match.to + 1]?.length;
+    if (isSubject || isPriced || match.to === scene.tokens.length) return undefined;
     if (article || (preposition && preposition !== "de"))
       return scored(match, WEIGHT.keywordInPhrase, meaning);
     const labelled = tokenAt(scene.tokens, match.to).pause > PAUSE.none;

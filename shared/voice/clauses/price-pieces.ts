@@ -40,6 +40,15 @@ const UNMARKED: Rule<NumberSpot>[] = [
   ],
   [-1.5, (n) => n.last.key === "um" && isContent(n.next)],
   [1, hasCents],
+  [
+    -3,
+    (n) =>
+      n.first.key === "x" &&
+      n.whole &&
+      n.value < 10 &&
+      n.before.wordClass !== "number" &&
+      !hasCents(n),
+  ],
   // "Dois por três".
   [-3, (n) => n.first.key === "por" && n.value < 10],
 ];

@@ -36,6 +36,11 @@ const cuttingInScore = (state: State) => interruptedScore(state) + leaving(state
 
 function digress(here: Column, there: Column, piece: Piece, boundary: Boundary): void {
   const step = { piece, opens: false };
+  // A figure after "sinal de" is no line's price.
+  const endsLine =
+    piece.meaning.type === "term" &&
+    piece.meaning.topic === "payment" &&
+    boundary.next.key === "de";
   const entering = digresses(boundary);
   for (const path of here.paths) {
     const { state } = path;
@@ -44,7 +49,7 @@ function digress(here: Column, there: Column, piece: Piece, boundary: Boundary):
     } else if (state & IN_PROSE) {
       there.offer(path, step, state & ~IN_SECTION, 0);
     } else {
-      if (mayResume(state)) there.offer(path, step, state | IN_PROSE, entering);
+      if (mayResume(state) && !endsLine) there.offer(path, step, state | IN_PROSE, entering);
       there.offer(path, step, IN_PROSE, entering + closingScore(state));
     }
   }

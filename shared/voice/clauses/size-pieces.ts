@@ -1,7 +1,7 @@
 import { andAHalf, printNumber } from "../numbers/numerals";
 import { firstOf, otherwise, type Rule, sumOf } from "../rules";
 import { keySet, valueByWord } from "../tokens/keys";
-import { isAction, isContent, isPlural, isThing, PAUSE } from "../tokens/token";
+import { following, isAction, isContent, isPlural, isThing, PAUSE } from "../tokens/token";
 import { MEASURING_UNITS, SIZE_LABELS, SIZE_NOUNS, SIZE_PARTS } from "../vocabulary/measures";
 import { DENOMINATORS } from "../vocabulary/numbers";
 import { isArticle, NAME_REACH, type NumberSpot } from "./number-spot";
@@ -20,6 +20,7 @@ const WEIGHT = {
   hangingParts: 3,
   fraction: 3.2,
   code: 1,
+  measureOfNext: -2,
   grade: 6,
 };
 /** A large number taken for a size with less support than this may have been money. */
@@ -84,9 +85,19 @@ export function sizesOf(scene: Scene, spot: NumberSpot): Piece[] {
       add(to + 3, WEIGHT.fraction, `${number} 1/2 pol.`);
   } else if (unit && MEASURING_UNITS.includes(unit)) {
     const asSaid = next.key === "ml" || next.singular === "litro";
-    add(to + 1, firstOf(MEASURE, spot), `${number} ${asSaid ? next.text.toLowerCase() : unit}`, {
-      measure: { value, unit },
-    });
+    // "35 m de cabo" measures what comes next, not what came before.
+    const measuresNext =
+      !hangs(spot) &&
+      following(scene.tokens, to + 1).key === "de" &&
+      isThing(following(scene.tokens, to + 2));
+    add(
+      to + 1,
+      measuresNext ? WEIGHT.measureOfNext : firstOf(MEASURE, spot),
+      `${number} ${asSaid ? next.text.toLowerCase() : unit}`,
+      {
+        measure: { value, unit },
+      },
+    );
   } else if (next.glued && isContent(next) && !unit && next.key !== "x" && next.key !== "cada") {
     add(to + 1, WEIGHT.code, number + next.text);
   }

@@ -14,7 +14,6 @@ import {
 } from "../tokens/token";
 import { ADDRESS_CUES, ADDRESS_PARTS, PHONE_CUES, STREETS } from "../vocabulary/names";
 import { NAME_OPENERS } from "../vocabulary/markers";
-import { HEADINGS } from "../vocabulary/phrases";
 import type { Found } from "./phone";
 import { capitalise, isFirstName, isParticle, printName } from "./proper-names";
 
@@ -29,12 +28,7 @@ const districts = keySet(
   "bairro jardim jd vila parque setor condomínio residencial edifício conjunto",
 );
 const cues = phraseBook([[ADDRESS_CUES, true]]);
-const keywords = keySet(
-  `cliente ${PHONE_CUES} ${Object.values(HEADINGS)
-    .map(([words]) => words)
-    .join(" ")
-    .replace(/\|/g, " ")}`,
-);
+const keywords = keySet(`cliente serviço material pagamento observação ${PHONE_CUES}`);
 const flats = keySet("apartamento apto ap apt bloco");
 const LONGEST_NAME = 5;
 const MOST_PARTS = 7;

@@ -78,8 +78,10 @@ function unitNamesThing(scene: Scene, wording: readonly Piece[], piece: Piece): 
   const words = wordsIn(scene, wording);
   if (NAMING_UNITS.includes(meaning.unit)) {
     const isLast = piece === wording[wording.length - 1];
+    const { preposition, previous } = seamAt(scene, piece.from);
+    const isObject = preposition !== "" || previous.wordClass === "verb";
     const isRepeated = words.some(({ singular }) => singular === meaning.unit);
-    return !isRepeated && (!isLast || words.every(isAction));
+    return !isRepeated && (!isLast || (words.every(isAction) && isObject));
   }
   // A tin's capacity belongs to the tin, not to the paint.
   const isOneTin = meaning.unit === "lata" && meaning.value === 1 && piece === wording[0];

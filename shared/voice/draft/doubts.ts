@@ -31,7 +31,7 @@ function mayRunOn({ tokens }: Scene, { to }: Range): boolean {
   const [hundreds = 0, , tens = 0] = [to - 3, to - 2, to - 1].map((at) =>
     cardinalOf(tokenAt(tokens, at)),
   );
-  const units = cardinalOf(following(tokens, to)) ?? 0;
+  const units = cardinalOf(following(tokens, following(tokens, to).key === "e" ? to + 1 : to)) ?? 0;
   return hundreds >= 200 && tens >= 20 && tens < 100 && units > 1 && units < 10;
 }
 

@@ -11,6 +11,7 @@ import {
   WORK_LEADS,
 } from "../vocabulary/markers";
 import { PACKAGING_UNITS, type Unit } from "../vocabulary/measures";
+import { isQuantity } from "./wording";
 
 interface Evidence {
   head: Token;
@@ -19,6 +20,7 @@ interface Evidence {
   heading: Statement["heading"];
   /** The price is of a whole job, as "eu faço por" or "a fiação da casa" tells. */
   isJob: boolean;
+  countedFirst: boolean;
 }
 
 const isTime = (unit: Unit | undefined) => unit === "h" || unit === "diária";
@@ -37,7 +39,10 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
       isTime(unit) && words.every(({ key }) => key === "servico" || key === "trabalho"),
   ],
   // "Três sacos de grafiato".
-  ["material", (e) => isPackaged(e) && e.head.wordClass === "work" && e.words.length === 1],
+  [
+    "material",
+    (e) => isPackaged(e) && e.head.wordClass === "work" && (e.words.length === 1 || e.countedFirst),
+  ],
   ["service", ({ head, unit }) => isAction(head) || head.singular === "ponto" || unit === "ponto"],
   ["labour", ({ words, unit }) => isTime(unit) && words.some(isLabour)],
   ["material", isPackaged],
@@ -67,7 +72,7 @@ const KINDS: [ItemKind, (evidence: Evidence) => boolean][] = [
 
 export function kindOf(
   { tokens }: Scene,
-  { heading, from, to, quantity }: Statement,
+  { heading, from, to, quantity, wording }: Statement,
   words: readonly Token[],
   unit: Unit | undefined,
 ): ItemKind {
@@ -75,6 +80,13 @@ export function kindOf(
   if (!head) return isTime(unit) ? "labour" : unit === "ponto" ? "service" : "material";
   const saysWork = tokens.slice(from, to).some(({ key }) => WORK_LEADS.has(key));
   const isJob = !quantity && (saysWork || WHOLE_SYSTEMS.has(head.singular));
-  const evidence = { head, words, unit, heading, isJob };
+  const evidence = {
+    head,
+    words,
+    unit,
+    heading,
+    isJob,
+    countedFirst: !!wording[0] && isQuantity(wording[0]),
+  };
   return KINDS.find(([, holds]) => holds(evidence))?.[0] ?? "material";
 }

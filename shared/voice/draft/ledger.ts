@@ -10,7 +10,7 @@ import { inherited, withWorkOf } from "./ellipsis";
 import { type Entry, entryOf, entryOfOpenLine, isOpen, isUnpriced, named } from "./entry";
 import { isInMetres } from "./measure";
 import { linesMeant, NAMED } from "./reference";
-import { rename, revise, withBareNumberPlaced } from "./revision";
+import { NEARBY, rename, revise, withBareNumberPlaced } from "./revision";
 import { isQuantity } from "./wording";
 
 const lastLine = keySet(LAST_LINE);
@@ -18,6 +18,9 @@ const RECENT_LINES = 5;
 
 const hasFigures = (said: Entry) =>
   said.quantity !== undefined || !isUnpriced(said) || said.basis !== undefined;
+
+const isNameBefore = (last: Entry, said: Entry) =>
+  !hasFigures(last) && !isOpen(last) && last.to >= said.from - 2;
 
 /** Plays statements in order over the lines so far: adding, correcting and removing. */
 export class Ledger {
@@ -55,15 +58,23 @@ export class Ledger {
     return meant.pop();
   }
 
+  /** "O nicho pode tirar": the line was named first, and the name taken for a new line. */
+  private namedJustBefore(said: Entry): Entry | undefined {
+    const { last } = this;
+    if (!last || !isNameBefore(last, said)) return undefined;
+    const target = this.find(last, NAMED.loosely);
+    if (target) last.removed = true;
+    return target;
+  }
+
   private remove(said: Entry, certain: boolean): void {
     const { last } = this;
     let target: Entry | undefined;
     if (!said.words.every(({ key }) => lastLine.has(key))) {
       target = this.find(said, certain ? NAMED.loosely : NAMED.wholly);
-    } else if (last && !hasFigures(last) && !isOpen(last) && last.to >= said.from - 2) {
-      // "O nicho pode tirar": the thing was named first, and taken for a line.
-      target = this.find(last, NAMED.loosely);
-      if (target || certain) last.removed = true;
+    } else if (last && isNameBefore(last, said)) {
+      target = this.namedJustBefore(said);
+      if (certain) last.removed = true;
     } else if (this.before?.intent === "remove") {
       // "Não precisa do laudo, pode tirar" asks once.
       return;
@@ -91,29 +102,17 @@ export class Ledger {
       return;
 
     const { last } = this;
-    const target = said.words.length === 0 ? last : this.find(said, NAMED.loosely);
+    const target =
+      said.words.length === 0
+        ? (this.namedJustBefore(said) ?? last)
+        : this.find(said, NAMED.loosely);
     if (target) {
-      const isSize =
-        said.words.length === 0 && /^\d/.test(said.description) && target.terms.sizes.length > 0;
-      if (isSize)
-        rename(
-          target,
-          named(
-            target.description.replace(/\d[\d,./]*/, said.description.split(" ")[0] ?? ""),
-            target.words,
-            target.kind,
-          ),
-        );
       return this.amend(target, withBareNumberPlaced(said, target));
     }
     // Another thing altogether: "troca da torneira, não, do sifão".
     const isUnfinished = last && isUnpriced(last) && !last.priceToCome && !isOpen(last);
     const swapsThing = !hasFigures(said) && statement.certain && !said.priceToCome;
-    if (
-      last &&
-      said.from - last.to < RECENT_LINES &&
-      (hasFigures(said) ? isUnfinished : swapsThing)
-    ) {
+    if (last && said.from - last.to <= NEARBY && (hasFigures(said) ? isUnfinished : swapsThing)) {
       rename(last, withWorkOf(this.scene, last, said));
       if (swapsThing) this.unsure.push(said);
       return this.amend(last, said);

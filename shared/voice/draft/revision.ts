@@ -1,5 +1,5 @@
 import { sizesClash } from "../knowledge/terms";
-import { type Entry, isUnpriced, type Naming } from "./entry";
+import { type Entry, isUnpriced, named, type Naming } from "./entry";
 import { isInMetres } from "./measure";
 
 const distance = (a: number, b: number) => Math.abs(Math.log((a + 0.01) / (b + 0.01)));
@@ -23,12 +23,19 @@ export function rename(target: Entry, { description, terms, words, kind }: Namin
 }
 
 /** Words this close to a line are part of its span. */
-const NEARBY = 4;
+export const NEARBY = 4;
 
 /** Changes what was said, and nothing else. */
 export function revise(target: Entry, said: Entry): void {
   const resized = said.words.length > 0 && sizesClash(said.terms, target.terms);
   if (resized || !target.description) rename(target, said);
+  // "Fio 2,5, não, de 4 milímetros" gives only the size.
+  const size = said.words.length === 0 ? /^\d\S*/.exec(said.description)?.[0] : undefined;
+  if (size)
+    rename(
+      target,
+      named(target.description.replace(/\d[\d,./]*/, size), target.words, target.kind),
+    );
   // A total that was for three may or may not be meant for four.
   if (said.quantity !== undefined && isUnpriced(said) && target.basis === "total")
     target.basis = undefined;

@@ -72,7 +72,7 @@ function isUnpricedLine(scene: Scene, { entry }: PricedLine, place: Place): bool
 /** "Mudança 900 com dois ajudantes", "dois controles inclusos". */
 const isIncluded = (scene: Scene, { entry, line }: PricedLine) =>
   line.unitPrice === null &&
-  (seamAt(scene, entry.from).preposition === "com" ||
+  (["com", "sem"].includes(seamAt(scene, entry.from).preposition) ||
     following(scene.tokens, entry.to).key.startsWith("inclu"));
 
 /** "Secagem de 24 horas" after the priced lines tells how long, not what to charge. */

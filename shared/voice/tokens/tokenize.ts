@@ -10,7 +10,7 @@ const TOKEN = new RegExp(
     /\d{1,2}w-?\d{2}(?!\d)/, // An oil grade.
     /\d+(?:[.,]\d+)*/,
     /(?<=\d)h(?=\d)|x(?=\d)|(?<=\d)m[23²³]?(?=x\d)/,
-    /m[./]o(?!\p{L})|m\. ?(?:de )?obra|[pcs]\/|n[º°]/u,
+    /m[./]o(?!\p{L})|m\. ?(?:de )?obra|m obra|[pcs]\/|n[º°]/u,
     /\p{L}[\p{L}\p{M}\d²³]*(?:['’-]\p{L}[\p{L}\p{M}]*)*/u,
     /[%/+=×"”°½¼¾&]|(?<=\s)\?+|\?{2,}|(?<=\d):(?=\d)/,
   ]
@@ -82,9 +82,14 @@ function joinCompounds(tokens: Token[]): Token[] {
   return joined;
 }
 
-/** "Fazer o muro" is work, but in "fazer a pintura" and "botar a 120" the verb says nothing. */
-function demoteLightVerbs(tokens: Token[]): Token[] {
+/**
+ * "Fazer o muro" is work, but in "fazer a pintura" and "botar a 120" the verb says nothing; and
+ * "o vão" is an opening in a wall, not a verb.
+ */
+function settleHomonyms(tokens: Token[]): Token[] {
   tokens.forEach((token, at) => {
+    if (token.key === "vao" && /^(o|um|do|no)$/.test(tokens[at - 1]?.key ?? ""))
+      token.wordClass = "fixture";
     if (!lightVerbs.has(token.key)) return;
     const [next, after] = [following(tokens, at + 1), following(tokens, at + 2)];
     const isFigure = (word: Token) => word.wordClass === "number" || word.key === "r$";
@@ -109,5 +114,5 @@ export function tokenize(transcript: string): Token[] {
     previous = readToken(match[0], match.index, gap, previous);
     tokens.push(previous);
   }
-  return demoteLightVerbs(joinCompounds(tokens));
+  return settleHomonyms(joinCompounds(tokens));
 }

@@ -82,7 +82,7 @@ export const TENDING_VERBS =
 export const LABOUR = `
   mão-de-obra ajudante servente auxiliar meio-oficial oficial pedreiro pintor eletricista encanador
   carpinteiro marceneiro gesseiro jardineiro serralheiro soldador azulejista mecânico diarista
-  faxineira técnico montador peão hora-técnica mão-d-obra m-obra mão-obra mão-d'obra mestre-de-obras
+  faxineira técnico montador peão hora-técnica mão-d-obra mão-obra mão-d'obra mestre-de-obras
   encarregado armador calheiro telhadista instalador operador motorista cuidadora babá cozinheira
   garçom passadeira piscineiro vidraceiro borracheiro funileiro torneiro empreiteiro hora-homem
   homem-hora`;

@@ -5,7 +5,7 @@ export const ARTICLES = "o a os as";
 export const PREPOSITIONS = `
   de da do das dos em na no nas nos num numa pra pro pras pros para com sem por pelo pela pelos
   pelas ao aos entre sobre sob até contra desse dessa deste desta nesse nessa daquele daquela
-  depois-de depois-da depois-do durante`;
+  depois-de depois-da depois-do durante à às`;
 
 /** Words that join one line to the next. */
 export const LINKS = `
@@ -71,6 +71,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   "c/": "com",
   "s/": "sem",
   "m.o": "mão de obra",
+  "m obra": "mão de obra",
   "m. obra": "mão de obra",
   "m.obra": "mão de obra",
   "m. de obra": "mão de obra",

@@ -34,6 +34,7 @@ export const SMALLER_UNITS = keySet("centímetro cm minuto min");
 export const SMALL_LENGTHS = keySet("cm centímetro mm milímetro");
 export const DIRECTIONS = keySet("largura altura comprimento fundo profundidade frente largo alto");
 export const TYRE_MARKS = keySet("/ barra por r aro");
+export const CASH = keySet("vista pix dinheiro");
 export const HOURS = keySet("h hora hr hs hrs");
 export const KINDS_OF_DAY = keySet("úteis corridos");
 
@@ -53,7 +54,8 @@ export const NEEDS = keySet("precisa preciso precisam favor");
 
 /** Things that are built or painted on site, never handed over a counter. */
 export const BUILT_THINGS = keySet(`
-  parede teto muro piso forro telhado laje rampa base alicerce escada pilar churrasqueira lareira`);
+  parede teto muro piso forro telhado laje rampa base alicerce escada pilar churrasqueira lareira
+  fossa sumidouro cisterna poço mureta`);
 export const WHOLE_SYSTEMS = keySet("fiação tubulação rede elétrica hidráulica parte sistema");
 /** Supplies that, by the metre, stand for the work of applying them. */
 export const APPLIED_SUPPLIES = keySet("gesso massa drywall");

@@ -90,8 +90,9 @@ export const ENGINES = [
 ];
 
 /** Parts that size a thing after "de" or its name ("guarda-roupa de 6 portas"), or count alone. */
-export const SIZE_PARTS =
-  "porta gaveta folha quarto cômodo andar água módulo tecla seção peça lâmpada prateleira degrau cadeira disjuntor";
+export const SIZE_PARTS = `
+  porta gaveta folha quarto cômodo andar água módulo tecla seção peça lâmpada prateleira degrau
+  cadeira disjuntor dormitório suíte pavimento`;
 
 /** A number straight after one of these is its size. */
 export const SIZE_LABELS =

@@ -2,7 +2,8 @@
 // "#" is a number, "$" an amount of money and "%" a percentage.
 
 const COSTS = "é|fica|ficou|sai|custa|dá|deu|tá";
-const NAME_A_PRICE = "ver|cotar|orçar|pesquisar|confirmar|consultar|levantar|olhar|calcular|checar";
+const NAME_A_PRICE =
+  "ver|medir|cotar|orçar|pesquisar|confirmar|consultar|levantar|olhar|calcular|checar";
 
 export const HEADINGS = {
   service: ["serviço|serviços"],
@@ -27,7 +28,7 @@ export const TOTAL = [
 ];
 
 export const FREE = [
-  "cortesia|brinde|grátis|gratuito|gratuita|free",
+  "cortesia|brinde|0800|grátis|gratuito|gratuita|free",
   "de graça|presente",
   "por? minha conta",
   "por conta da casa",
@@ -63,7 +64,7 @@ export const PRICE_TO_COME = [
 
 export const CORRECTIONS = [
   "na verdade|real|realidade",
-  "aliás|minto|mentira|ops|digo|errei|corrigindo|corrige|corrija|correção|desculpa|desculpe|perdão",
+  "aliás|minto|mentira|ops|opa|digo|errei|corrigindo|corrige|corrija|correção|desculpa|desculpe|perdão",
   "peraí|perai|pera|péra|espera|calma",
   "quer|quis dizer",
   "ou|não melhor",
@@ -129,9 +130,13 @@ export const DISCOUNTS = {
     "arredondo|arredonda|arredondar|arredondando|arredondei tudo? pra|para|em|por $",
     `com o? desconto ${COSTS}|vai? tudo? por|em|pra? $`,
     `valor|preço|total final ${COSTS}? de? $`,
-    "fica|ficou $ redondo|fechado",
+    "fica|ficou por? $ redondo|fechado",
+    "pra|para fechar eu? faço|deixo|fica|sai por? $",
   ],
 };
+
+/** An offer if a way of paying follows: "fica 700 à vista". */
+export const CASH_OFFERS = ["fica|sai $"];
 
 /** A last word on the price, which is a line's own price if that line has none yet. */
 export const OFFERS = [
@@ -160,7 +165,7 @@ export const BARE_SUMS = ["dá|deu|dando|dar|daria|ficaria|sairia|= uns? $"];
 export const VALIDITY = [
   "validade do|da? orçamento|proposta? é? de|por|até?",
   "proposta|preço|valor|preços|valores? é? válido|válida|válidos|vale|valem|valendo por|até|pra|para|de?",
-  "preço|valor bom|garantido por|até",
+  "preço|valor|orçamento bom|garantido por|até",
   "seguro|mantenho|garanto esse|o|este|os? preço|valor|orçamento|preços por|até",
   "esse|o|este|os? preço|valor|orçamento|preços eu? seguro|mantenho|garanto por|até",
 ];

@@ -25,6 +25,8 @@ export const TERM_PHRASES = {
     "parcelo|parcela|parcelado|divido|divide|dividido em até? #",
     `$ de ${SHARE}`,
     `$ ${WHEN}`,
+    "$ na frente",
+    `# terço|terços na|no|de ${STAGE}|sinal`,
     `$ na|no ${STAGE}|${METHOD}`,
     "$ pra|para começar|iniciar",
     "$ quando",

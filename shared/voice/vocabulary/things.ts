@@ -70,18 +70,17 @@ export const FIXTURES = `
   coqueiro arbusto canteiro gramado mato galho toco horta cerca-viva meio-fio freio suspensão câmbio
   cabeçote roda capô roupa calça vestido camisa rede ponto vazamento buraco trinca infiltração
   papel-de-parede mão-francesa olho-mágico porta-malas meia-cana passa-fio pufe almofada travesseiro
-  rack aparador cristaleira buffet treliche bicama fachada poço cisterna sumidouro
-  bueiro calçadão tanquinho adega cervejeira câmara-fria expositor
-  climatizador depurador fritadeira liquidificador esteira bicicleta bike patinete tablet videogame
-  console drone servidor totem luminoso cancela elevador gradil mureta
-  guarita sauna ofurô spa hidromassagem frontão ilha túmulo
-  aéreo paneleiro torre home bau baú lateral capota
-  carroceria jaqueta saia blusa terno sapato bota tênis bolsa mala
-  edredom lençol toalha uniforme`;
+  rack aparador cristaleira buffet treliche bicama fachada poço cisterna sumidouro bueiro calçadão
+  tanquinho adega cervejeira câmara-fria expositor climatizador depurador fritadeira liquidificador
+  esteira bicicleta bike patinete tablet videogame console drone servidor totem luminoso cancela
+  elevador gradil mureta guarita sauna ofurô spa hidromassagem frontão ilha túmulo aéreo paneleiro
+  torre home bau baú lateral capota carroceria jaqueta saia blusa terno sapato bota tênis bolsa mala
+  edredom lençol toalha uniforme caixa-dágua caixa-de-água`;
 
 /** Each row means the same on a price list. */
 export const SAME_THINGS = [
   "split ar ar-condicionado",
+  "caixa-d'água caixa-dágua caixa-de-água",
   "tv televisão",
   "guarda-roupa roupeiro",
   "vaso privada",
