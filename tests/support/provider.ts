@@ -160,7 +160,7 @@ export class Provider {
 
 export async function drawSignature(pad: Locator) {
   await pad.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await pad.boundingBox();
+  const { x, y, width, height } = (await pad.boundingBox())!;
   const { mouse } = pad.page();
   await mouse.move(x + width * 0.15, y + height * 0.6);
   await mouse.down();
